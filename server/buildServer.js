@@ -1,0 +1,82 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import Fastify from 'fastify';
+import { LIMITS } from '#rules/limits.js';
+import { toIso } from '#rules/time.js';
+import { authRoutes } from './auth/routes.js';
+import { createChores } from './chores.js';
+import { customerRoutes } from './customer/routes.js';
+import { earningsRoutes } from './earnings/routes.js';
+import { guardRoutes, PUBLIC } from './http/guardRoutes.js';
+import { Refusal } from './http/Refusal.js';
+import { replyWithError } from './http/replyWithError.js';
+import { okReply } from './http/schemas.js';
+import { serveWebApp } from './http/serveWebApp.js';
+import { useSchemas } from './http/useSchemas.js';
+import { jobRoutes } from './jobs/routes.js';
+import { onSiteRoutes } from './on-site/routes.js';
+
+const FEATURES = [authRoutes, jobRoutes, onSiteRoutes, earningsRoutes, customerRoutes];
+
+const DEFAULT_SETTINGS = { currency: 'AUD', customerKey: null, relayNumber: null };
+
+/**
+ * The whole server, from its parts: `db`, `mail` and `payments`, and optionally `now`, `settings` and
+ * `logger`. `extendApi(api, context)` may add hooks and routes ahead of ours.
+ * Features get the parts as `context`, which is also `app.context`. Closing the server closes `db`.
+ */
+export const buildServer = async ({ now = Date.now, settings, logger = false, extendApi, ...parts }) => {
+  // The phone takes a reply without this header for a Wi-Fi sign-in page, and sets its clock by it.
+  const stamp = (reply) => reply.header('X-Server-Time', toIso(now())).header('Cache-Control', 'no-store');
+  const stampedError = (error, request, reply) => replyWithError(error, request, stamp(reply));
+
+  const app = Fastify({ logger, bodyLimit: LIMITS.bodyBytes, frameworkErrors: stampedError });
+  const context = {
+    ...parts,
+    now,
+    settings: { ...DEFAULT_SETTINGS, ...settings },
+    log: app.log,
+    chores: createChores(app.log),
+  };
+  app.decorate('context', context);
+  app.addHook('onClose', async () => {
+    await context.chores.finish();
+    await context.db.destroy();
+  });
+
+  useSchemas(app);
+  app.setErrorHandler(stampedError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal(404, 'no_route', 'There is nothing at this address.');
+  });
+  await app.register(helmet, {
+    // Upgrading requests would break plain HTTP on a home network; the photo picker reads blob: addresses.
+    contentSecurityPolicy: {
+      directives: {
+        upgradeInsecureRequests: null,
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+      },
+    },
+  });
+  // Any origin may call: requests are signed by a bearer token, never by a cookie.
+  await app.register(cors, {
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['X-Server-Time', 'Retry-After'],
+  });
+  await app.register(serveWebApp);
+
+  await app.register(async (api) => {
+    api.addHook('onSend', (request, reply, payload, done) => {
+      stamp(reply);
+      done();
+    });
+    await extendApi?.(api, context);
+    guardRoutes(api, context);
+    api.get('/health', { config: PUBLIC, schema: { response: { 200: okReply } } }, async () => ({
+      ok: true,
+    }));
+    for (const routes of FEATURES) await api.register(async (scope) => routes(scope, context));
+  });
+  return app;
+};

@@ -1,0 +1,50 @@
+import { SECOND } from '#rules/time.js';
+import { within } from '../chores.js';
+import { inSavepoint, inTurn } from '../db/inTurn.js';
+import { SERVER_FAULT } from '../http/replyWithError.js';
+import { presentJob } from '../jobs/presentJob.js';
+import { capturePayment } from '../payments/capture.js';
+import { applyAction } from './applyAction.js';
+
+// The phone may have only a moment of signal, so a slow provider finishes after the reply.
+const CAPTURE_WAIT = SECOND;
+
+const RETRY = { outcome: 'retry', ...SERVER_FAULT };
+
+// One transaction, so a backlog costs one write to disk; one savepoint an action, so a fault stays its own.
+const applyInOrder = ({ db, now, log }, cleanerId, actions) =>
+  inTurn(db, cleanerId, async (trx, cleaner) => {
+    const stalledJobs = new Set();
+    const apply = async (action, position) => {
+      if (stalledJobs.has(action.jobId)) return RETRY;
+      try {
+        return await inSavepoint(trx, () => applyAction(trx, { cleaner, position, now: now() }, action));
+      } catch (error) {
+        log.error({ err: error, jobId: action.jobId }, 'on-site action failed');
+        stalledJobs.add(action.jobId);
+        return RETRY;
+      }
+    };
+    const results = [];
+    for (const [position, action] of actions.entries()) results.push(await apply(action, position));
+    return results;
+  });
+
+/** Applies taps in order and captures what they completed. Each result holds its job as it now stands. */
+export const applyActions = async (context, cleanerId, actions) => {
+  const results = await applyInOrder(context, cleanerId, actions);
+  const latest = new Map(results.filter(({ job }) => job).map(({ job }) => [job.id, job]));
+
+  const capture = (job) =>
+    context.chores.run('capture', async () => latest.set(job.id, await capturePayment(context, job)));
+  const owing = [...latest.values()].filter(
+    (job) => job.captureDueAt !== null && job.captureDueAt <= context.now(),
+  );
+  await within(CAPTURE_WAIT, Promise.all(owing.map(capture)));
+
+  return results.map(({ job, ...verdict }, index) => ({
+    actionId: actions[index].actionId,
+    ...verdict,
+    job: job && presentJob(context, latest.get(job.id)),
+  }));
+};
