@@ -1,0 +1,22 @@
+/**
+ * A request that did not succeed. With a `status`, our server answered; without one it never did, and
+ * the request may or may not have been carried out.
+ */
+export class ApiError extends Error {
+  constructor({ status = null, code, message, fields, job, retryAfterMs = 0 }) {
+    super(message);
+    Object.assign(this, { status, code, fields, job, retryAfterMs });
+  }
+
+  get isUnanswered() {
+    return this.status === null;
+  }
+
+  /** The server understood this very request and said no, so sending it again cannot help. */
+  get isRefusal() {
+    return [400, 404, 409, 413, 422].includes(this.status) && this.code !== 'no_route';
+  }
+}
+
+export const unanswered = (message = 'No connection. Try again when you have signal.') =>
+  new ApiError({ code: 'offline', message });
