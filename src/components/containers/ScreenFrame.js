@@ -1,0 +1,53 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ConnectionBanner } from '@components/sync';
+import { corners, gaps, palette } from '@constants/theme';
+import FrameHeader from './FrameHeader';
+
+/** Every screen: the indigo frame and header, a light sheet, and a `footer` that stays above the keyboard. */
+const ScreenFrame = ({ footer, children, ...header }) => {
+  const insets = useSafeAreaInsets();
+  // On a tab's screen the tab bar keeps content clear of the home bar.
+  const isInTab = use(BottomTabBarHeightContext) !== undefined;
+  const paddingBottom = isInTab ? 0 : insets.bottom;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
+      <FrameHeader {...header} />
+      <View style={[styles.sheet, !footer && { paddingBottom }]}>
+        <ConnectionBanner />
+        {children}
+      </View>
+      {footer && (
+        <View
+          style={[styles.footer, isInTab && styles.overTabs, { paddingBottom: paddingBottom + gaps.snug }]}
+        >
+          {footer}
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: palette.frame },
+  sheet: {
+    flex: 1,
+    backgroundColor: palette.sheet,
+    borderTopLeftRadius: corners.sheet,
+    borderTopRightRadius: corners.sheet,
+    overflow: 'hidden',
+  },
+  footer: {
+    backgroundColor: palette.card,
+    borderTopWidth: 1,
+    borderTopColor: palette.hairline,
+    paddingTop: gaps.snug,
+    paddingHorizontal: gaps.usual,
+    gap: gaps.tight,
+  },
+  overTabs: { backgroundColor: palette.sheet },
+});
+
+export default ScreenFrame;

@@ -1,0 +1,5 @@
+export { default as CardList } from './CardList';
+export { default as CardStack } from './CardStack';
+export { default as FrameHeader } from './FrameHeader';
+export { default as ScreenFrame } from './ScreenFrame';
+export { default as SegmentBar } from './SegmentBar';

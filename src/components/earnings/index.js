@@ -1,0 +1,2 @@
+export { default as BalanceCards } from './BalanceCards';
+export { default as UnsyncedLine } from './UnsyncedLine';

@@ -1,0 +1,2 @@
+// Merely importing react-native-maps blanks the page in a browser.
+export { default } from './DrawnMap';

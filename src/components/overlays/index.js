@@ -1,0 +1,4 @@
+export { default as AskFirst } from './AskFirst';
+export { default as BottomPanel } from './BottomPanel';
+export { default as PanelInput } from './PanelInput';
+export { default as ToastHost } from './ToastHost';

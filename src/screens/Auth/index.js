@@ -1,0 +1,2 @@
+export { default as LockedScreen } from './LockedScreen';
+export { default as SignInScreen } from './SignInScreen';

@@ -1,0 +1,2 @@
+export { default as JobScreen } from './JobScreen';
+export { default as JobsScreen } from './JobsScreen';

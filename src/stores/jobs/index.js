@@ -1,0 +1,3 @@
+export * from './jobActions';
+export * from './jobLists';
+export * from './useJobsStore';

@@ -1,0 +1,2 @@
+export * from './createPagedStore';
+export * from './createServerStore';
