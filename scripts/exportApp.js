@@ -1,6 +1,6 @@
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { hashFiles, inProject, listFiles } from './project.js';
-import { runTool } from './run.js';
+import { runTool, withProgress } from './run.js';
 
 const SETTINGS_FILES = [
   'app.json',
@@ -32,7 +32,7 @@ export const exportApp = async (args, finish) => {
     TEMP: cache,
   };
   try {
-    await runTool('expo', ['export', ...args, '--output-dir', folder], { env });
+    await withProgress('bundling', runTool('expo', ['export', ...args, '--output-dir', folder], { env }));
     await finish?.(folder);
   } finally {
     await rm(folder, { recursive: true, force: true });

@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { addAbortListener, once } from 'node:events';
+import { SECOND } from '#rules/time.js';
 import { inProject } from './project.js';
 
 // Run by Node itself, with no shell or npx between, so that a signal reaches the tool.
@@ -10,6 +11,8 @@ const TOOLS = {
   playwright: '@playwright/test/cli.js',
   prettier: 'prettier/bin/prettier.cjs',
 };
+
+const PROGRESS_EVERY = 10 * SECOND;
 
 const stopping = new AbortController();
 
@@ -28,6 +31,16 @@ export const run = async (program, args, { env, name = program, ...options } = {
   const [code, signal] = await once(child, 'exit').finally(interrupt[Symbol.dispose]);
   if (stopping.signal.aborted) throw new Error('Stopped.');
   if (code !== 0) throw new Error(`${name} failed (${signal ?? `exit code ${code}`}).`);
+};
+
+/** Waits for `work`, saying now and then that it goes on. For tools that work in silence. */
+export const withProgress = (doing, work) => {
+  let waited = 0;
+  const timer = setInterval(
+    () => say(`  still ${doing} (${(waited += PROGRESS_EVERY) / SECOND} s)`),
+    PROGRESS_EVERY,
+  );
+  return work.finally(() => clearInterval(timer));
 };
 
 export const runNode = (args, options) => run(process.execPath, args, options);
