@@ -12,13 +12,18 @@ const CAPTURE_WAIT = SECOND;
 const RETRY = { outcome: 'retry', ...SERVER_FAULT };
 
 // One transaction, so a backlog costs one write to disk; one savepoint an action, so a fault stays its own.
-const applyInOrder = ({ db, now, log }, cleanerId, actions) =>
+const applyInOrder = ({ db, now, log, settings }, cleanerId, actions) =>
   inTurn(db, cleanerId, async (trx, cleaner) => {
     const stalledJobs = new Set();
     const apply = async (action, position) => {
       if (stalledJobs.has(action.jobId)) return RETRY;
       try {
-        return await inSavepoint(trx, () => applyAction(trx, { cleaner, position, now: now() }, action));
+        return await inSavepoint(trx, async () => {
+          const result = await applyAction(trx, { cleaner, position, now: now() }, action);
+          // A job that cannot be put into a reply must fail here, alone, and not take the whole reply with it.
+          if (result.job) presentJob({ now, settings }, result.job);
+          return result;
+        });
       } catch (error) {
         log.error({ err: error, jobId: action.jobId }, 'on-site action failed');
         stalledJobs.add(action.jobId);

@@ -1,3 +1,6 @@
+// The request reached the wrong place or was damaged on the way, so the server never judged it.
+const NEVER_JUDGED = ['no_route', 'bad_request'];
+
 /**
  * A request that did not succeed. With a `status`, our server answered; without one it never did, and
  * the request may or may not have been carried out.
@@ -14,7 +17,7 @@ export class ApiError extends Error {
 
   /** The server understood this very request and said no, so sending it again cannot help. */
   get isRefusal() {
-    return [400, 404, 409, 413, 422].includes(this.status) && this.code !== 'no_route';
+    return [400, 404, 409, 413, 422].includes(this.status) && !NEVER_JUDGED.includes(this.code);
   }
 }
 

@@ -1,4 +1,5 @@
 import { SIGN_IN } from '#rules/limits.js';
+import { ApiError } from './ApiError.js';
 
 /** Hands out one session's access token. However many requests need a new one, they share one refresh. */
 export const createCredentials = ({ session, refresh, now, onRenewed, onRefused }) => {
@@ -13,8 +14,10 @@ export const createCredentials = ({ session, refresh, now, onRenewed, onRefused 
       return accessToken;
     } catch (error) {
       // A time-out or a 503 says nothing about the session; only our server's own refusal ends it.
-      if (error.status === 401) onRefused();
-      throw error;
+      if (error.status !== 401 && !error.isRefusal) throw error;
+      onRefused();
+      // The caller must not take this for a refusal of its own request, which was never sent.
+      throw new ApiError({ status: 401, code: 'signed_out', message: 'Sign in again.' });
     } finally {
       renewal = null;
     }

@@ -1,7 +1,7 @@
 import { createLane } from './inOrder.js';
 
 /** Completion notes as they are being typed. Like the queue, they are the cleaner's work and outlive sign-out. */
-export const createDrafts = ({ storage, report }, cleanerId) => {
+export const createDrafts = ({ storage, report }, cleanerId, makingRoom) => {
   const keyOf = (jobId) => `draft/${cleanerId}/${jobId}`;
   // Memory has the last word, so a full storage still keeps the note while the app is open.
   const typed = new Map();
@@ -12,7 +12,7 @@ export const createDrafts = ({ storage, report }, cleanerId) => {
     keep: (jobId, note) => {
       typed.set(jobId, note);
       return lane(() =>
-        note ? storage.setItem(keyOf(jobId), note) : storage.removeItem(keyOf(jobId)),
+        note ? makingRoom(() => storage.setItem(keyOf(jobId), note)) : storage.removeItem(keyOf(jobId)),
       ).catch(report);
     },
   };

@@ -45,17 +45,19 @@ export const createJobShelf = ({ cache, book, isQueued, report }) => {
     for (const id of surplus) stored.delete(id);
   };
 
-  /** Runs a write that matters. If storage is full, history gives way and the write is tried again. */
-  const makingRoom = async (vitalWrite) => {
-    try {
-      await vitalWrite();
-    } catch (error) {
-      report(error);
-      await keepOnly([...book.jobs.values()].filter(isNeeded));
-      await cache.removeFolder(HISTORY_FOLDER);
-      await vitalWrite();
-    }
+  const retryWithoutHistory = async (vitalWrite, error) => {
+    report(error);
+    await keepOnly([...book.jobs.values()].filter(isNeeded));
+    await cache.removeFolder(HISTORY_FOLDER);
+    await vitalWrite();
   };
+
+  /**
+   * Runs a write that matters. If storage is full, history gives way and the write is tried again, in turn
+   * with `save`, which would otherwise put the history straight back.
+   */
+  const makingRoom = (vitalWrite) =>
+    vitalWrite().catch((error) => lane(() => retryWithoutHistory(vitalWrite, error)));
 
   /** Rejects unless every needed job is stored. */
   const save = () =>
@@ -64,7 +66,7 @@ export const createJobShelf = ({ cache, book, isQueued, report }) => {
       const needed = jobs.filter(isNeeded);
       const past = jobs.filter((job) => job.status === 'completed' && !isNeeded(job));
       const recent = past.sort(newestFirst).slice(0, PAST_JOBS_KEPT);
-      await makingRoom(() => write(needed));
+      await write(needed).catch((error) => retryWithoutHistory(() => write(needed), error));
       await keepOnly([...needed, ...recent])
         .then(() => write(recent))
         .catch(report);

@@ -39,10 +39,12 @@ export const createPhone = ({ device, connect, onChange }) => {
   };
 
   const leave = async ({ wasSignedOutByServer }) => {
-    await state.workday.close();
+    const { session, workday } = state;
+    await workday.close();
     become({ phase: 'signedOut', wasSignedOutByServer });
-    const stillSignedIn = await vault.read().catch(report);
-    await wipeOtherCaches(storage, stillSignedIn?.cleanerId).catch(report);
+    const held = await vault.read().catch(report);
+    const otherTab = held?.refreshToken === session.refreshToken ? null : held;
+    await wipeOtherCaches(storage, otherTab?.cleanerId).catch(report);
   };
 
   const enter = async (session) => {

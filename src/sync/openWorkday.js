@@ -17,10 +17,10 @@ export const openWorkday = async ({ device, cleanerId, api, clock, isOnline, onC
   const { report } = device;
   const cache = createCache(device, cleanerId);
   const queue = createQueue(device, cleanerId);
-  const drafts = createDrafts(device, cleanerId);
   const book = createJobBook();
   const isQueued = queue.hasJob;
   const shelf = createJobShelf({ cache, book, isQueued, report });
+  const drafts = createDrafts(device, cleanerId, shelf.makingRoom);
   const fetcher = createJobFetcher({ api: api.jobs, book, shelf, cache, clock, isQueued, onChange, report });
   let appliedBatches = 0;
   const onApplied = () => (appliedBatches += 1);
@@ -41,13 +41,11 @@ export const openWorkday = async ({ device, cleanerId, api, clock, isOnline, onC
   };
 
   const snapshot = () => {
-    const changes = queue
-      .all()
-      .map((entry) => ({
-        ...entry,
-        state: stateOf(entry),
-        lastProblem: sender.lastProblem(entry.action.actionId),
-      }));
+    const changes = queue.all().map((entry) => ({
+      ...entry,
+      state: stateOf(entry),
+      lastProblem: sender.lastProblem(entry.action.actionId),
+    }));
     const { updatedAt, problem, olderCursor } = fetcher.state;
     return {
       jobs: layChangesOver(book.jobs, changes),
