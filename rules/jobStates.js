@@ -1,6 +1,8 @@
 import { DAY, HOUR, MINUTE } from './time.js';
 
-export const UPCOMING_STATUSES = ['in_progress', 'accepted', 'cancelled'];
+/** Jobs that take up their slot. */
+export const BOOKED_STATUSES = ['in_progress', 'accepted'];
+export const UPCOMING_STATUSES = [...BOOKED_STATUSES, 'cancelled'];
 export const LAPSED_STATUSES = ['expired', 'declined'];
 /** Jobs that still need the cleaner. The phone holds all of them, in full. */
 export const LIVE_STATUSES = ['requested', ...UPCOMING_STATUSES];

@@ -14,26 +14,52 @@ import { okReply } from './http/schemas.js';
 import { serveWebApp } from './http/serveWebApp.js';
 import { useSchemas } from './http/useSchemas.js';
 import { jobRoutes } from './jobs/routes.js';
+import { noticeRoutes } from './notices/routes.js';
+import { offerRoutes } from './offer/routes.js';
 import { onSiteRoutes } from './on-site/routes.js';
+import { photoRoutes } from './profile/photoRoutes.js';
+import { profileRoutes } from './profile/routes.js';
+import { loadPlaces } from './providers/places.js';
+import { requestRoutes } from './requests/routes.js';
+import { reviewRoutes } from './reviews/routes.js';
+import { scheduleRoutes } from './schedule/routes.js';
+import { bankAccountRoutes } from './withdrawals/bankAccountRoutes.js';
+import { withdrawalRoutes } from './withdrawals/routes.js';
 
-const FEATURES = [authRoutes, jobRoutes, onSiteRoutes, earningsRoutes, customerRoutes];
+const FEATURES = [
+  ...[authRoutes, profileRoutes, photoRoutes, offerRoutes, scheduleRoutes],
+  ...[jobRoutes, requestRoutes, onSiteRoutes, noticeRoutes, reviewRoutes],
+  ...[earningsRoutes, withdrawalRoutes, bankAccountRoutes, customerRoutes],
+];
 
-const DEFAULT_SETTINGS = { currency: 'AUD', customerKey: null, relayNumber: null };
+const DEFAULT_SETTINGS = { currency: 'AUD', customerKey: null, relayNumber: null, publicUrl: null };
 
 /**
- * The whole server, from its parts: `db`, `mail` and `payments`, and optionally `now`, `settings` and
+ * The whole server, from its parts: `db`, `mail` and `payments`, and optionally `places`, `now`, `settings` and
  * `logger`. `extendApi(api, context)` may add hooks and routes ahead of ours.
  * Features get the parts as `context`, which is also `app.context`. Closing the server closes `db`.
  */
-export const buildServer = async ({ now = Date.now, settings, logger = false, extendApi, ...parts }) => {
+export const buildServer = async ({
+  now = Date.now,
+  settings,
+  logger = false,
+  extendApi,
+  places,
+  ...parts
+}) => {
   // The phone takes a reply without this header for a Wi-Fi sign-in page, and sets its clock by it.
-  const stamp = (reply) => reply.header('X-Server-Time', toIso(now())).header('Cache-Control', 'no-store');
+  const stamp = (reply) =>
+    reply.headers({
+      'X-Server-Time': toIso(now()),
+      'Cache-Control': reply.getHeader('Cache-Control') ?? 'no-store',
+    });
   const stampedError = (error, request, reply) => replyWithError(error, request, stamp(reply));
 
   const app = Fastify({ logger, bodyLimit: LIMITS.bodyBytes, frameworkErrors: stampedError });
   const context = {
     ...parts,
     now,
+    places: places ?? loadPlaces(),
     settings: { ...DEFAULT_SETTINGS, ...settings },
     log: app.log,
     chores: createChores(app.log),

@@ -1,12 +1,22 @@
 import { SECOND } from '#rules/time.js';
 import { forgetExpiredSecrets } from './auth/sessions.js';
+import { forgetOldNotices } from './notices/notices.js';
 import { captureDuePayments } from './payments/capture.js';
 import { releaseLooseHolds } from './payments/holds.js';
+import { expireRequests } from './requests/expiry.js';
+import { sendDuePayouts } from './withdrawals/payouts.js';
 
 const SWEEP_EVERY = 10 * SECOND;
 
 // Each step is safe to repeat, and to run in several processes at once.
-const STEPS = [captureDuePayments, releaseLooseHolds, forgetExpiredSecrets];
+const STEPS = [
+  captureDuePayments,
+  releaseLooseHolds,
+  sendDuePayouts,
+  expireRequests,
+  forgetExpiredSecrets,
+  forgetOldNotices,
+];
 
 /** Does the background work once. `eager` also retries work that is waiting out a pause. */
 export const sweep = (context, { eager = false } = {}) => {

@@ -39,10 +39,17 @@ export const readEarnings = async ({ db, now, settings, payments }, cleanerId) =
   const today = new TZDate(now(), timeZone);
   const monthStart = new TZDate(today.getFullYear(), today.getMonth(), 1, timeZone).getTime();
   const month = await earningsAvailableFrom(db, cleanerId, earningAvailableAt(monthStart)).executeTakeFirst();
+  const unpaid = await db
+    .selectFrom('jobs')
+    .select(sql`coalesce(sum(payout), 0)`.as('amount'))
+    .where('cleanerId', '=', cleanerId)
+    .where('captureDueAt', 'is not', null)
+    .executeTakeFirst();
   return {
     available,
     pending,
     earnedThisMonth: month.amount,
+    awaitingPayment: unpaid.amount,
     currency: settings.currency,
     testMode: Boolean(payments.testMode),
   };

@@ -1,13 +1,13 @@
 import { z } from 'zod';
-import { toIso } from '#rules/time.js';
-import { readPage } from '../db/readPage.js';
-import { isoTime, pageOf, pageQuery } from '../http/schemas.js';
+import { isoTime, pagedRoute } from '../http/schemas.js';
 import { readEarnings } from './ledger.js';
+import { listLedger } from './listLedger.js';
 
 const earningsReply = z.object({
   available: z.int(),
   pending: z.int(),
   earnedThisMonth: z.int(),
+  awaitingPayment: z.int().describe('Payouts of completed jobs whose customer has not yet paid'),
   currency: z.string(),
   testMode: z.boolean(),
 });
@@ -16,6 +16,8 @@ const ledgerEntryReply = z.object({
   id: z.string(),
   cleanerId: z.string(),
   jobId: z.string().nullable(),
+  suburb: z.string().nullable(),
+  customerFirstName: z.string().nullable(),
   withdrawalId: z.string().nullable(),
   type: z.enum(['earning', 'withdrawal', 'adjustment']),
   amount: z.int(),
@@ -29,22 +31,7 @@ export const earningsRoutes = (app, context) => {
     readEarnings(context, request.cleanerId),
   );
 
-  const presentEntry = (entry) => ({
-    ...entry,
-    status: entry.type === 'earning' && entry.availableAt > context.now() ? 'pending' : 'available',
-    availableAt: toIso(entry.availableAt),
-    createdAt: toIso(entry.createdAt),
-  });
-
-  app.get(
-    '/ledger',
-    { schema: { querystring: pageQuery, response: { 200: pageOf(ledgerEntryReply) } } },
-    (request) =>
-      readPage(context.db.selectFrom('ledger').selectAll().where('cleanerId', '=', request.cleanerId), {
-        table: 'ledger',
-        by: 'createdAt',
-        ...request.query,
-        present: presentEntry,
-      }),
+  app.get('/ledger', pagedRoute(ledgerEntryReply), ({ cleanerId, query }) =>
+    listLedger(context, cleanerId, query),
   );
 };

@@ -40,3 +40,6 @@ export const errorReply = z.object({
 });
 
 export const okReply = z.object({ ok: z.boolean() });
+
+/** The options of a route that lists `item`s a page at a time. */
+export const pagedRoute = (item) => ({ schema: { querystring: pageQuery, response: { 200: pageOf(item) } } });

@@ -1,6 +1,7 @@
 import { startOpensAt } from '#rules/jobStates.js';
 import { inTurn } from '../db/inTurn.js';
 import { Refusal } from '../http/Refusal.js';
+import { addNotice } from '../notices/notices.js';
 import { loosenHold, releaseHold } from '../payments/holds.js';
 import { changeJob, jobConflict, requireOwnJob } from './jobRows.js';
 
@@ -10,13 +11,14 @@ export const isProvisional = (job) =>
 
 export const cancelJob = async (context, { cleanerId, id }) => {
   const { db, now } = context;
-  const cancelled = await inTurn(db, cleanerId, async (trx) => {
+  const cancelled = await inTurn(db, cleanerId, async (trx, cleaner) => {
     const job = await requireOwnJob(trx, cleanerId, id);
     if (job.status === 'cancelled') return job;
     if (job.status !== 'accepted') {
       throw new Refusal(409, 'wrong_status', 'Only an accepted job that has not started can be cancelled.');
     }
     await loosenHold(trx, job, now());
+    await addNotice(trx, cleaner, { kind: 'cancellation', jobId: id, createdAt: now() });
     return changeJob(trx, job, { status: 'cancelled', cancelledAt: now(), paymentStatus: 'released' });
   });
   await releaseHold(context, cancelled.holdKey);

@@ -1,8 +1,8 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { tzOffset } from '@date-fns/tz';
 import { requestExpiresAt } from '#rules/jobStates.js';
 import { bookedMinutes, priceJob } from '#rules/price.js';
 import { notFound, Refusal } from '../http/Refusal.js';
+import { offsetIn } from '../schedule/zones.js';
 import { presentJob } from './presentJob.js';
 
 export const jobsWithReviews = (db) =>
@@ -43,7 +43,7 @@ export const newJobRow = ({ now, settings }, cleaner, { discountPercent, ...book
     status: 'requested',
     contactCode: String(randomInt(100_000, 1_000_000)),
     durationMin: bookedMinutes(booking),
-    utcOffsetMin: Math.round(tzOffset(cleaner.timeZone, new Date(booking.startAt))),
+    utcOffsetMin: offsetIn(cleaner.timeZone, booking.startAt),
     listedAt: booking.startAt,
     packageSnapshot: JSON.stringify({ name, baseFee, perBedroom, perBathroom, perKitchen, minutesPerRoom }),
     extras: JSON.stringify(booking.extras.map((extra) => ({ name: extra.name, price: extra.price }))),

@@ -3,24 +3,28 @@ import { readPage } from '../db/readPage.js';
 import { jobsWithReviews } from './jobRows.js';
 import { presentJob } from './presentJob.js';
 
-/**
- * Lists that hold live jobs run soonest first; lists of finished ones, newest first. `listedAt` is a job's
- * start until it is completed, and then its completion. Dismissed cancellations are in no list.
- */
-export const listJobs = (context, cleanerId, { status: statuses, cursor, limit }) => {
+/** Narrows a query of jobs to one cleaner's in these statuses. Dismissed cancellations are in none. */
+export const jobsInStatus = (jobs, cleanerId, statuses, now) => {
   const [wantsRequested, wantsExpired] = [statuses.includes('requested'), statuses.includes('expired')];
   // A request that has run out is still stored as requested until the sweep reaches it.
   const stored = wantsExpired ? [...new Set([...statuses, 'requested'])] : statuses;
-  const query = jobsWithReviews(context.db)
+  return jobs
     .where('jobs.cleanerId', '=', cleanerId)
     .where('status', 'in', stored)
     .where('dismissedAt', 'is', null)
-    .$if(wantsRequested !== wantsExpired, (jobs) =>
-      jobs.where((where) =>
-        where('status', '!=', 'requested').or('expiresAt', wantsExpired ? '<=' : '>', context.now()),
+    .$if(wantsRequested !== wantsExpired, (some) =>
+      some.where((where) =>
+        where('status', '!=', 'requested').or('expiresAt', wantsExpired ? '<=' : '>', now),
       ),
     );
-  return readPage(query, {
+};
+
+/**
+ * Lists that hold live jobs run soonest first; lists of finished ones, newest first. `listedAt` is a job's
+ * start until it is completed, and then its completion.
+ */
+export const listJobs = (context, cleanerId, { status: statuses, cursor, limit }) =>
+  readPage(jobsInStatus(jobsWithReviews(context.db), cleanerId, statuses, context.now()), {
     table: 'jobs',
     by: 'listedAt',
     newestFirst: !statuses.some((status) => LIVE_STATUSES.includes(status)),
@@ -28,4 +32,3 @@ export const listJobs = (context, cleanerId, { status: statuses, cursor, limit }
     limit,
     present: (row) => presentJob(context, row),
   });
-};

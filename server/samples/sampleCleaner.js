@@ -20,12 +20,11 @@ export const addSampleCleaner = async (
 ) => {
   const { cleaner } = await findOrCreateCleaner(context, email);
   const owned = (row) => ({ id: randomUUID(), cleanerId: cleaner.id, ...row });
-  const createdAt = context.now();
   const rows = {
-    packages: owned({ ...SAMPLE_PACKAGE, active: 1, sortOrder: 0, createdAt }),
-    extras: owned({ ...SAMPLE_EXTRA, active: 1, createdAt }),
+    packages: owned({ ...SAMPLE_PACKAGE, active: 1, sortOrder: 0 }),
+    extras: owned({ ...SAMPLE_EXTRA, active: 1, sortOrder: 0 }),
     discounts: owned({ frequency: 'weekly', percent: SAMPLE_WEEKLY_PERCENT }),
-    areas: owned({ label: 'Sydney NSW 2000', lat: -33.87, lng: 151.21, radiusKm: 20, createdAt }),
+    areas: owned({ label: 'Sydney NSW 2000', lat: -33.87, lng: 151.21, radiusKm: 20, sortOrder: 0 }),
     availability: [0, 1, 2, 3, 4, 5, 6].map((weekday) => owned({ weekday, startMin: 0, endMin: 1440 })),
   };
   await inTurn(context.db, cleaner.id, async (trx) => {
