@@ -15,9 +15,16 @@ const matchesLockFile = () => {
   );
 };
 
+export const IS_OWN_INSTALL = Boolean(process.env.CLEANER_JOBS_INSTALLING);
+
 // On Windows npm is a batch file, which only a shell can run.
 const npm = (words) =>
-  run(`npm ${words} --include=dev --no-audit --no-fund`, [], { shell: true, name: 'npm' });
+  run(`npm ${words} --include=dev --no-audit --no-fund`, [], {
+    shell: true,
+    name: 'npm',
+    // npm hands its own flags down to scripts, and these would send the install elsewhere or skip it.
+    env: { CLEANER_JOBS_INSTALLING: '1', npm_config_global: 'false', npm_config_dry_run: 'false' },
+  });
 
 /** Brings node_modules in line with the lock file. Nothing that this file imports may need a package. */
 export const installPackages = async () => {
