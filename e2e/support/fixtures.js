@@ -4,7 +4,8 @@ import { cleanerApp } from './cleanerApp.js';
 
 /** Each test has a real server of its own. Its clock runs on from NINE_AM, whatever the browser's says. */
 export const test = base.extend({
-  server: async ({ browserName: _ }, provide) => {
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+  server: async ({}, provide) => {
     const began = Date.now();
     let isFrozen = false;
     const endings = [];

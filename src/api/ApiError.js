@@ -21,5 +21,5 @@ export class ApiError extends Error {
   }
 }
 
-export const unanswered = (message = 'No connection. Try again when you have signal.') =>
+export const unanswered = (message = 'No connection. Check your signal.') =>
   new ApiError({ code: 'offline', message });

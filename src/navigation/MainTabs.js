@@ -1,15 +1,26 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
+import { useOfflineCopies } from '@hooks/useOfflineCopies';
 import { EarningsScreen } from '@screens/Earnings';
 import { JobsScreen } from '@screens/Jobs';
+import { MyProfileScreen } from '@screens/Profile';
+import { ScheduleScreen } from '@screens/Schedule';
+import { listenForNotices } from '@stores/notices';
 import FloatingTabs from './FloatingTabs';
 
 const Tabs = createBottomTabNavigator();
 
-const MainTabs = () => (
-  <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingTabs {...props} />}>
-    <Tabs.Screen name="Jobs" component={JobsScreen} />
-    <Tabs.Screen name="Earnings" component={EarningsScreen} />
-  </Tabs.Navigator>
-);
+const MainTabs = () => {
+  useOfflineCopies();
+  useEffect(() => listenForNotices(), []);
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingTabs {...props} />}>
+      <Tabs.Screen name="Jobs" component={JobsScreen} />
+      <Tabs.Screen name="Schedule" getComponent={() => ScheduleScreen} />
+      <Tabs.Screen name="Earnings" getComponent={() => EarningsScreen} />
+      <Tabs.Screen name="Profile" getComponent={() => MyProfileScreen} />
+    </Tabs.Navigator>
+  );
+};
 
 export default MainTabs;

@@ -1,33 +1,53 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
 import { useBrandFonts } from '@hooks/useBrandFonts';
 import { LockedScreen, SignInScreen } from '@screens/Auth';
 import { JobScreen } from '@screens/Jobs';
-import { startPhone } from '@stores/phone';
-import { useSessionStore } from '@stores/session';
+import { OnboardingScreen } from '@screens/Onboarding';
+import {
+  AreaEditorScreen,
+  DiscountsScreen,
+  ExtraEditorScreen,
+  OfferListScreen,
+  PackageEditorScreen,
+  ProfileEditorScreen,
+  ReviewsScreen,
+} from '@screens/Profile';
 import MainTabs from './MainTabs';
+import { useStage } from './useStage';
 
 const Stack = createNativeStackNavigator();
 const PAGE_TITLE = { formatter: () => 'Cleaner Jobs' };
 
+// Each stage opens on its first screen. Behind a function, a screen's code runs only once it is needed.
+const SHARED_EDITORS = { PackageEditor: () => PackageEditorScreen, AreaEditor: () => AreaEditorScreen };
+const SCREENS = {
+  locked: { Locked: () => LockedScreen },
+  signedOut: { SignIn: () => SignInScreen },
+  onboarding: { Onboarding: () => OnboardingScreen, ...SHARED_EDITORS },
+  working: {
+    Main: () => MainTabs,
+    Job: () => JobScreen,
+    ProfileEditor: () => ProfileEditorScreen,
+    OfferList: () => OfferListScreen,
+    ExtraEditor: () => ExtraEditorScreen,
+    Discounts: () => DiscountsScreen,
+    Reviews: () => ReviewsScreen,
+    ...SHARED_EDITORS,
+  },
+};
+
 const RootNavigator = () => {
-  const phase = useSessionStore((state) => state.phase);
+  const stage = useStage();
   const hasFonts = useBrandFonts();
-  useEffect(startPhone, []);
-  if (phase === 'opening' || !hasFonts) return null;
+  if (stage === 'opening' || !hasFonts) return null;
 
   return (
-    <NavigationContainer documentTitle={PAGE_TITLE}>
+    <NavigationContainer key={stage} documentTitle={PAGE_TITLE}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {phase === 'locked' && <Stack.Screen name="Locked" component={LockedScreen} />}
-        {phase === 'signedOut' && <Stack.Screen name="SignIn" component={SignInScreen} />}
-        {phase === 'signedIn' && (
-          <>
-            <Stack.Screen name="Main" component={MainTabs} />
-            <Stack.Screen name="Job" component={JobScreen} />
-          </>
-        )}
+        {Object.entries(SCREENS[stage]).map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -28,3 +28,6 @@ export const awaitsPayment = (job) =>
   job.status === 'completed' &&
   job.paymentStatus !== 'captured' &&
   (job.syncState ?? 'refused') === 'refused';
+
+export const ratingText = ({ ratingAvg, ratingCount }) =>
+  ratingCount > 0 ? `${ratingAvg.toFixed(1)} from ${counted(ratingCount, 'review')}` : 'None yet';

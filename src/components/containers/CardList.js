@@ -20,7 +20,7 @@ const CardList = ({ rows, renderRow, header, empty, onRefresh, onMore, ...rest }
       data={rows}
       keyExtractor={idOf}
       renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
-      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={empty}
       ListFooterComponent={
         onMore && <ActionButton kind="plain" label="Show older" busy={isLoadingMore} onPress={showMore} />

@@ -7,7 +7,7 @@ import { corners, gaps, palette } from '@constants/theme';
 import FrameHeader from './FrameHeader';
 
 /** Every screen: the indigo frame and header, a light sheet, and a `footer` that stays above the keyboard. */
-const ScreenFrame = ({ footer, children, ...header }) => {
+const ScreenFrame = ({ footer, isBanded, children, ...header }) => {
   const insets = useSafeAreaInsets();
   // On a tab's screen the tab bar keeps content clear of the home bar.
   const isInTab = use(BottomTabBarHeightContext) !== undefined;
@@ -15,7 +15,7 @@ const ScreenFrame = ({ footer, children, ...header }) => {
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
       <FrameHeader {...header} />
-      <View style={[styles.sheet, !footer && { paddingBottom }]}>
+      <View style={[styles.sheet, isBanded && styles.square, !footer && { paddingBottom }]}>
         <ConnectionBanner />
         {children}
       </View>
@@ -39,6 +39,8 @@ const styles = StyleSheet.create({
     borderTopRightRadius: corners.sheet,
     overflow: 'hidden',
   },
+  // A screen that carries the indigo on into its content has no corners to round.
+  square: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   footer: {
     backgroundColor: palette.card,
     borderTopWidth: 1,

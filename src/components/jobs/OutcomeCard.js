@@ -8,8 +8,7 @@ import { lengthText } from '@utils/timeWords';
 const payoutFact = (job, now) => {
   const payout = moneyText(job.payout, job.currency);
   if (awaitsPayment(job)) return { tone: 'amber', text: 'Payment pending from customer' };
-  if (job.paymentStatus !== 'captured')
-    return { text: `${payout} joins your earnings once this reaches the server` };
+  if (job.paymentStatus !== 'captured') return { text: `${payout} joins your earnings once it is sent` };
   const from = earningAvailableAt(toMs(job.completedAt));
   const when = `${dayText(from, job.utcOffsetMin)}, ${timeText(from, job.utcOffsetMin)}`;
   return { tone: 'green', text: `${payout} available ${from > now ? 'from' : 'since'} ${when}` };

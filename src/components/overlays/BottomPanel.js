@@ -14,8 +14,8 @@ const PanelHandle = () => <View style={styles.handle} />;
 
 const SLIDE = { duration: 200 };
 
-/** A bottom sheet, open for as long as it is rendered. */
-const BottomPanel = ({ title, onClose, children }) => {
+/** A bottom sheet, open for as long as it is rendered. While it `isHoldingInput`, a stray touch cannot close it. */
+const BottomPanel = ({ title, isHoldingInput = false, onClose, children }) => {
   const insets = useSafeAreaInsets();
   const isSettled = useSettled();
   useEffect(() => takeBackButton(onClose), [onClose]);
@@ -27,7 +27,7 @@ const BottomPanel = ({ title, onClose, children }) => {
           accessible={false}
           tabIndex={-1}
           style={styles.scrim}
-          onPress={() => isSettled && onClose()}
+          onPress={() => isSettled && !isHoldingInput && onClose()}
         />
         <BottomSheet
           accessible={false}
@@ -38,7 +38,7 @@ const BottomPanel = ({ title, onClose, children }) => {
           handleComponent={PanelHandle}
           topInset={insets.top + gaps.wide}
           keyboardBlurBehavior="restore"
-          enablePanDownToClose
+          enablePanDownToClose={!isHoldingInput}
           onClose={onClose}
         >
           <BottomSheetScrollView

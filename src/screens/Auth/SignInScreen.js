@@ -17,6 +17,8 @@ const codeForm = emailForm.extend({ code: codeField });
 
 const SignInScreen = () => {
   const wasSignedOutByServer = useSessionStore((state) => state.wasSignedOutByServer);
+  // The screen stays for a moment after sign-in, until the profile says where to go.
+  const isSignedIn = useSessionStore(({ phase }) => phase === 'signedIn');
   const [sentTo, setSentTo] = useState(null);
 
   const sendCode = async ({ email }) => {
@@ -43,7 +45,11 @@ const SignInScreen = () => {
     <ScreenFrame
       title="Cleaner Jobs"
       footer={
-        <ActionButton label={sentTo ? 'Sign in' : 'Send code'} busy={form.isBusy} onPress={form.submit} />
+        <ActionButton
+          label={sentTo ? 'Sign in' : 'Send code'}
+          busy={form.isBusy || isSignedIn}
+          onPress={form.submit}
+        />
       }
     >
       <CardStack>

@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
+import { LAPSED_STATUSES } from '#rules/jobStates.js';
 import { SECOND, toMs } from '#rules/time.js';
-import { NotLoaded } from '@components/common';
+import { Callout, NotLoaded } from '@components/common';
 import { CardStack, ScreenFrame } from '@components/containers';
 import {
   CancellationNote,
@@ -11,12 +12,19 @@ import {
   PriceCard,
 } from '@components/jobs';
 import { CompleteControls, DismissControls, StartControls } from '@components/onSite';
+import { RequestControls } from '@components/requests';
 import { hasSyncLabel, RefusalNote, SyncLabel } from '@components/sync';
 import { useNow } from '@hooks/useNow';
 import { useRefetch } from '@hooks/useRefetch';
 import { refetchJob, refusedChanges, shownStatus, useJobsStore } from '@stores/jobs';
 
-const CONTROLS = { accepted: StartControls, in_progress: CompleteControls, cancelled: DismissControls };
+const CONTROLS = {
+  requested: RequestControls,
+  declined: RequestControls,
+  accepted: StartControls,
+  in_progress: CompleteControls,
+  cancelled: DismissControls,
+};
 
 const JobScreen = ({ navigation, route }) => {
   const { id } = route.params;
@@ -36,6 +44,7 @@ const JobScreen = ({ navigation, route }) => {
   }
 
   const status = shownStatus(job, now);
+  const isRequest = status === 'requested' || LAPSED_STATUSES.includes(status);
   const refused = refusedChanges(changes).filter(({ action }) => action.jobId === id);
   const Controls = !job.dismissedAt && CONTROLS[status];
   const footer = (Controls || hasSyncLabel(job)) && (
@@ -46,9 +55,17 @@ const JobScreen = ({ navigation, route }) => {
   );
 
   return (
-    <ScreenFrame title="Job details" onBack={navigation.goBack} footer={footer}>
+    <ScreenFrame
+      title={isRequest ? 'Request details' : 'Job details'}
+      onBack={navigation.goBack}
+      footer={footer}
+    >
       <CardStack>
-        {refused.length > 0 && <RefusalNote title="The server did not accept this" changes={refused} />}
+        {status === 'expired' && (
+          <Callout tone="grey" text="This request ran out, so it can no longer be accepted." />
+        )}
+        {job.declineReason && <Callout tone="grey" text={`Your reason: ${job.declineReason}`} />}
+        {refused.length > 0 && <RefusalNote title="This could not be recorded" changes={refused} />}
         {job.cancelledAt && refused.length === 0 && <CancellationNote job={job} now={now} />}
         {status === 'completed' && <OutcomeCard job={job} now={now} />}
         <JobSummary job={job} status={status} now={now} />

@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import { ActionButton, BlankSlate, NotLoaded, SectionTitle } from '@components/common';
+import { ActionButton, BlankSlate, Callout, NotLoaded, SectionTitle } from '@components/common';
 import { CardList, ScreenFrame, SegmentBar } from '@components/containers';
 import { JobCard } from '@components/jobs';
 import { useJobsWhileShown } from '@hooks/useJobsWhileShown';
@@ -7,6 +7,7 @@ import { useNow } from '@hooks/useNow';
 import { useRefetch } from '@hooks/useRefetch';
 import { useTask } from '@hooks/useTask';
 import { loadOlderJobs, pendingRequests, refreshJobs, upcomingJobs, useJobsStore } from '@stores/jobs';
+import { useNoticesStore } from '@stores/notices';
 import { ROWS_OF } from './jobRows';
 
 const BLANKS = {
@@ -19,6 +20,8 @@ const BLANKS = {
   },
 };
 
+const NOTICES_OFF = 'Notifications are off. Refresh manually for new requests.';
+
 const rowType = (row) => (row.heading ? 'heading' : 'job');
 
 const refreshOrComplain = async () => {
@@ -29,6 +32,7 @@ const refreshOrComplain = async () => {
 
 const JobsScreen = ({ navigation, route }) => {
   const { jobs, updatedAt, fetchProblem, hasOlder } = useJobsWhileShown();
+  const areNoticesOff = useNoticesStore((state) => state.isDenied);
   const now = useNow();
   useRefetch(refreshJobs);
   const [refresh, isRefreshing] = useTask(refreshOrComplain);
@@ -77,6 +81,7 @@ const JobsScreen = ({ navigation, route }) => {
             <JobCard job={row} now={now} onOpen={openJob} />
           )
         }
+        header={areNoticesOff && <Callout tone="blue" icon="notifications-off" text={NOTICES_OFF} />}
         empty={isLoaded ? blank : <NotLoaded problem={fetchProblem} onRetry={refreshJobs} />}
         onRefresh={refreshOrComplain}
         onMore={segment === 'completed' && hasOlder ? loadOlderJobs : undefined}

@@ -1,2 +1,3 @@
+export * from './createListStores';
 export * from './createPagedStore';
 export * from './createServerStore';

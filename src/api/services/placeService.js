@@ -1,0 +1,3 @@
+export const placeService = (client) => ({
+  search: async (q) => (await client.get('/geo/search', { params: { q } })).items,
+});

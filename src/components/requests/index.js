@@ -1,0 +1,2 @@
+export { default as ReasonPanel } from './ReasonPanel';
+export { default as RequestControls } from './RequestControls';
