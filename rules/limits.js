@@ -22,6 +22,16 @@ export const LIMITS = {
   bodyBytes: 1024 * 1024,
 };
 
+/** Each server process counts for itself. */
+export const REQUESTS_PER_MINUTE = {
+  cleaner: 1200,
+  photoUploads: 20,
+  session: 60,
+  signInsFromAddress: 600,
+  publicFromAddress: 6000,
+  customerProduct: 30_000,
+};
+
 export const SIGN_IN = {
   codeLife: 10 * MINUTE,
   triesPerCode: 5,

@@ -2,12 +2,15 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { LIMITS } from '#rules/limits.js';
-import { toIso } from '#rules/time.js';
+import { MINUTE, toIso } from '#rules/time.js';
 import { authRoutes } from './auth/routes.js';
 import { createChores } from './chores.js';
 import { customerRoutes } from './customer/routes.js';
 import { earningsRoutes } from './earnings/routes.js';
+import { closeGently } from './http/closeGently.js';
+import { describeApi } from './http/describeApi.js';
 import { guardRoutes, PUBLIC } from './http/guardRoutes.js';
+import { limitRates } from './http/limitRates.js';
 import { Refusal } from './http/Refusal.js';
 import { replyWithError } from './http/replyWithError.js';
 import { okReply } from './http/schemas.js';
@@ -32,7 +35,17 @@ const FEATURES = [
   ...[earningsRoutes, withdrawalRoutes, bankAccountRoutes, customerRoutes],
 ];
 
-const DEFAULT_SETTINGS = { currency: 'AUD', customerKey: null, relayNumber: null, publicUrl: null };
+const DEFAULT_SETTINGS = {
+  currency: 'AUD',
+  customerKey: null,
+  relayNumber: null,
+  publicUrl: null,
+  // Out of reach of tests and benchmarks. `serve`, which alone faces the public, sets its own.
+  rateLimitFactor: 1_000_000,
+};
+
+// Long enough to send a photo on one bar of signal.
+const LONGEST_UPLOAD = 5 * MINUTE;
 
 /**
  * The whole server, from its parts: `db`, `mail` and `payments`, and optionally `places`, `now`, `settings` and
@@ -55,7 +68,15 @@ export const buildServer = async ({
     });
   const stampedError = (error, request, reply) => replyWithError(error, request, stamp(reply));
 
-  const app = Fastify({ logger, bodyLimit: LIMITS.bodyBytes, frameworkErrors: stampedError });
+  const app = Fastify({
+    logger,
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: LONGEST_UPLOAD,
+    trustProxy: settings?.trustProxy,
+    frameworkErrors: stampedError,
+    // A request that reaches a closing server is answered as usual, not with Fastify's own bare 503.
+    return503OnClosing: false,
+  });
   const context = {
     ...parts,
     now,
@@ -70,6 +91,7 @@ export const buildServer = async ({
     await context.db.destroy();
   });
 
+  closeGently(app);
   useSchemas(app);
   app.setErrorHandler(stampedError);
   app.setNotFoundHandler(() => {
@@ -99,6 +121,8 @@ export const buildServer = async ({
     });
     await extendApi?.(api, context);
     guardRoutes(api, context);
+    await limitRates(api, context.settings.rateLimitFactor);
+    await describeApi(api);
     api.get('/health', { config: PUBLIC, schema: { response: { 200: okReply } } }, async () => ({
       ok: true,
     }));

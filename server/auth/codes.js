@@ -7,7 +7,8 @@ import { hashSecret } from './sessions.js';
 
 const hashCode = (email, code) => hashSecret(`${email} ${code}`);
 
-const storeCode = ({ db, now }, email, code) =>
+/** Takes one code from the email's allowance, and gives the end of the window it was counted in. */
+const spendAllowance = ({ db, now }, email) =>
   db.transaction().execute(async (trx) => {
     const emptyWindow = { sent: 0, windowEndsAt: now() + SIGN_IN.codeWindow };
     // The upsert locks the row, so that two processes count against one limit.
@@ -29,18 +30,44 @@ const storeCode = ({ db, now }, email, code) =>
         },
       );
     }
-    const expiresAt = now() + SIGN_IN.codeLife;
     await trx
       .updateTable('signInCodes')
-      .set({ codeHash: hashCode(email, code), expiresAt, tries: 0, sent: sent + 1, windowEndsAt })
+      .set({ sent: sent + 1, windowEndsAt })
       .where('email', '=', email)
       .execute();
+    return windowEndsAt;
   });
 
+const refundAllowance = ({ db }, email, windowEndsAt) =>
+  db
+    .updateTable('signInCodes')
+    .set({ sent: sql`sent - 1` })
+    .where('email', '=', email)
+    .where('windowEndsAt', '=', windowEndsAt)
+    .execute();
+
+const storeCode = ({ db, now }, email, code, windowEndsAt) => {
+  const fresh = { codeHash: hashCode(email, code), expiresAt: now() + SIGN_IN.codeLife, tries: 0 };
+  // A sweep may have removed the row while the mail was going out.
+  return db
+    .insertInto('signInCodes')
+    .values({ email, sent: 0, windowEndsAt, ...fresh })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet(fresh))
+    .execute();
+};
+
+/** A code counts only once it is mailed, so a failed send costs no allowance and buys no new tries. */
 export const sendCode = async (context, email) => {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  await storeCode(context, email, code);
-  await context.mail.sendSignInCode({ email, code });
+  const windowEndsAt = await spendAllowance(context, email);
+  try {
+    await context.mail.sendSignInCode({ email, code });
+  } catch (error) {
+    context.log.error({ err: error }, 'sign-in mail was not sent');
+    await refundAllowance(context, email, windowEndsAt);
+    throw new Refusal(503, 'mail_unavailable', 'We could not email a code to that address. Try again soon.');
+  }
+  await storeCode(context, email, code, windowEndsAt);
 };
 
 const refuseCode = (code, message) => new Refusal(400, code, message, { fields: { code: message } });

@@ -1,16 +1,43 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
-import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
-import { migrate } from './migrate.js';
+import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect } from 'kysely';
+import { migrate, refuseNewerDatabase } from './migrate.js';
+
+// Kysely gives a migration and its record one transaction only if the adapter says that it can.
+// Without that, a crash between the two would leave a database that never opens again.
+class AtomicSqliteAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+class AtomicSqliteDialect extends SqliteDialect {
+  createAdapter() {
+    return new AtomicSqliteAdapter();
+  }
+}
+
+/** The file named by a `sqlite:PATH` address, or undefined for any other address. */
+export const sqlitePath = (url) => /^sqlite:(.+)$/.exec(url)?.[1];
+
+/** Runs `read(db)` on an existing SQLite file, and leaves its bytes as they were. */
+export const peekAtSqlite = async (path, read) => {
+  const { default: Sqlite } = await import('better-sqlite3');
+  // On closing, a writer folds a leftover log into the file, and a reader leaves an empty log behind.
+  const database = new Sqlite(path, { readonly: existsSync(`${path}-wal`), fileMustExist: true });
+  const db = new Kysely({ dialect: new SqliteDialect({ database }) });
+  return read(db).finally(() => db.destroy());
+};
 
 const sqliteDialect = async (path) => {
   const { default: Sqlite } = await import('better-sqlite3');
+  if (existsSync(path)) await peekAtSqlite(path, refuseNewerDatabase);
   if (path !== ':memory:') mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
   const database = new Sqlite(path);
   database.pragma('journal_mode = WAL');
   // An acknowledged tap has left the phone's queue, so it must already be on disk here.
   database.pragma('synchronous = FULL');
-  return new SqliteDialect({ database });
+  return new AtomicSqliteDialect({ database });
 };
 
 const postgresDialect = async (connectionString) => {
@@ -28,13 +55,11 @@ const postgresDialect = async (connectionString) => {
 
 /** Opens `sqlite:PATH` or `postgres://…` and brings its tables up to date. */
 export const openDatabase = async (url) => {
-  const engine = url.startsWith('sqlite:') ? 'sqlite' : 'postgres';
-  const dialect = await (engine === 'sqlite'
-    ? sqliteDialect(url.slice('sqlite:'.length))
-    : postgresDialect(url));
-  const db = new Kysely({ dialect });
+  const path = sqlitePath(url);
+  const db = new Kysely({ dialect: await (path ? sqliteDialect(path) : postgresDialect(url)) });
   try {
-    await migrate(db, engine);
+    if (!path) await refuseNewerDatabase(db);
+    await migrate(db, path ? 'sqlite' : 'postgres');
   } catch (error) {
     await db.destroy();
     throw error;

@@ -3,6 +3,11 @@ import { DAY } from '#rules/time.js';
 import { addSandboxBankPage } from './sandboxBankPage.js';
 
 const HOLD_LIFE = 7 * DAY;
+const TEST_DATA = {
+  customerId: 'paying-customer',
+  decliningCustomerId: 'declining-customer',
+  readyAccountId: 'test-account',
+};
 
 /**
  * A payment provider that moves no money. Like a real one it remembers its first answer to each key,
@@ -30,8 +35,9 @@ export const createSandboxPayments = ({ db, now = Date.now }) => {
       .where('key', '=', holdKey)
       .where('status', '=', 'authorized');
 
-  const authorize = async ({ holdKey, jobId, amount }) => {
-    const status = behaviour.authorize === 'ok' ? 'authorized' : 'declined';
+  const authorize = async ({ holdKey, jobId, customerId, amount }) => {
+    const pays = behaviour.authorize === 'ok' && customerId !== TEST_DATA.decliningCustomerId;
+    const status = pays ? 'authorized' : 'declined';
     const hold = await firstAnswer(db, { key: holdKey, kind: 'hold', subject: jobId, amount, status });
     return { status: hold.status === 'declined' ? 'declined' : 'authorized' };
   };
@@ -111,6 +117,7 @@ export const createSandboxPayments = ({ db, now = Date.now }) => {
 
   return {
     testMode: true,
+    testData: TEST_DATA,
     authorize,
     capture,
     release,
