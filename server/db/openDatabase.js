@@ -1,6 +1,8 @@
 import { existsSync, mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect } from 'kysely';
+import { GroupCommitDriver } from './GroupCommitDriver.js';
+import { keepingPostgresStatements, keepingSqliteStatements } from './keepStatements.js';
 import { migrate, refuseNewerDatabase } from './migrate.js';
 
 // Kysely gives a migration and its record one transaction only if the adapter says that it can.
@@ -12,6 +14,17 @@ class AtomicSqliteAdapter extends SqliteAdapter {
 }
 
 class AtomicSqliteDialect extends SqliteDialect {
+  #database;
+
+  constructor({ database }) {
+    super({ database });
+    this.#database = database;
+  }
+
+  createDriver() {
+    return new GroupCommitDriver(keepingSqliteStatements(this.#database));
+  }
+
   createAdapter() {
     return new AtomicSqliteAdapter();
   }
@@ -45,7 +58,8 @@ const postgresDialect = async (connectionString) => {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 5000 });
+  const Client = keepingPostgresStatements(pg.Client);
+  const pool = new pg.Pool({ Client, connectionString, types, connectionTimeoutMillis: 5000 });
   // A dropped connection fails its own query and is replaced; unheard, the event would end the process.
   const outliveLostConnection = () => undefined;
   pool.on('error', outliveLostConnection);

@@ -20,7 +20,7 @@ const describeRoute = (route) => {
     schema: {
       ...schema,
       // Photos and pages have no schema for their reply.
-      response: { 200: { description: 'Not JSON', content: {} }, ...schema.response },
+      response: { 200: { type: 'null', description: 'A photo or a page' }, ...schema.response },
       security: SECURITY[route.route.config?.access ?? 'cleaner'],
     },
   };

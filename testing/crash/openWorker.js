@@ -5,7 +5,7 @@ import { createApi } from '../../src/api/createApi.js';
 import { createPhone } from '../../src/sync/createPhone.js';
 import { storageOver } from '../fakeHandset.js';
 
-const aMoment = () => pause(Math.random() * 60);
+const aMoment = () => pause(Math.random() * 250);
 
 /** A cleaner at work, with the app's own queue and client on real time. It notes all that it was promised. */
 export const openWorker = async ({ jobs, ...session }, adapter) => {
