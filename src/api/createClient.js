@@ -1,4 +1,4 @@
-import axios from 'axios';
+import axios, { create, getAdapter } from 'axios';
 import { SECOND } from '#rules/time.js';
 import { ApiError, unanswered } from './ApiError.js';
 import { guardedAdapter } from './guardedAdapter.js';
@@ -20,11 +20,11 @@ const bodyOrError = ({ status, data, headers, config }) => {
  * request, and after a 401 sends it once more with a fresh token.
  */
 export const createClient = ({ baseURL, adapter = axios.defaults.adapter, credentials, line, timers }) => {
-  const client = axios.create({
+  const client = create({
     baseURL,
     proxy: false,
     validateStatus: null,
-    adapter: guardedAdapter(axios.getAdapter(adapter), { line, timers }),
+    adapter: guardedAdapter(getAdapter(adapter), { line, timers }),
   });
 
   if (credentials) {

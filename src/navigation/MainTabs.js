@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { useOfflineCopies } from '@hooks/useOfflineCopies';
 import { EarningsScreen } from '@screens/Earnings';
 import { JobsScreen } from '@screens/Jobs';
@@ -7,6 +8,9 @@ import { MyProfileScreen } from '@screens/Profile';
 import { ScheduleScreen } from '@screens/Schedule';
 import { listenForNotices } from '@stores/notices';
 import FloatingTabs from './FloatingTabs';
+
+// Already on for phones. In a browser it takes hidden tabs out of the layout and the keyboard's path.
+enableScreens();
 
 const Tabs = createBottomTabNavigator();
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { gaps, palette, tones } from '@constants/theme';
 import AppText from './AppText';
@@ -18,4 +19,4 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
 });
 
-export default FactRow;
+export default memo(FactRow);

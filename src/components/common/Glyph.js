@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { palette } from '@constants/theme';
 
@@ -6,4 +7,4 @@ const Glyph = ({ name, size = 20, color = palette.muted, style }) => (
   <MaterialIcons aria-hidden name={name} size={size} color={color} style={style} />
 );
 
-export default Glyph;
+export default memo(Glyph);

@@ -22,6 +22,7 @@ export { default as RowGroup } from './RowGroup';
 export { default as SectionTitle } from './SectionTitle';
 export { default as Stars } from './Stars';
 export { default as StatusPill } from './StatusPill';
+export { default as SubmitButton } from './SubmitButton';
 export { default as TintedGlyph } from './TintedGlyph';
 export { default as Toggle } from './Toggle';
 export { default as Touch } from './Touch';

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { ActionButton } from '@components/common';
+import { ActionButton, SubmitButton } from '@components/common';
 import { AskFirst, DiscardQuestion } from '@components/overlays';
 import CardStack from './CardStack';
 import ScreenFrame from './ScreenFrame';
@@ -23,11 +23,7 @@ const EditorFrame = ({ title, noun, form, onDelete, children }) => {
   };
 
   return (
-    <ScreenFrame
-      title={title}
-      onBack={navigation.goBack}
-      footer={<ActionButton label="Save" busy={form.isBusy} onPress={form.submit} />}
-    >
+    <ScreenFrame title={title} onBack={navigation.goBack} footer={<SubmitButton form={form} label="Save" />}>
       <CardStack>
         {children}
         {onDelete && (

@@ -1,5 +1,5 @@
 import { moneyText } from '#rules/money.js';
-import { toMs } from '#rules/time.js';
+import { momentText, toMs } from '#rules/time.js';
 import { Card, CardHead, FactRow } from '@components/common';
 import { nearDayText, phoneOffsetMin } from '@utils/timeWords';
 
@@ -32,7 +32,11 @@ const MoneyCard = ({ record, currency, now, onPress }) => {
         amount={moneyText(amount, currency)}
         amountNote={day(createdAt)}
       />
-      {status === 'pending' && <FactRow icon="lock-clock">Yours to withdraw: {day(availableAt)}</FactRow>}
+      {status === 'pending' && (
+        <FactRow icon="lock-clock">
+          Yours to withdraw from {momentText(toMs(availableAt), now, phoneOffsetMin(toMs(availableAt)))}
+        </FactRow>
+      )}
       {failureReason && (
         <FactRow icon="undo" tone="red">
           {failureReason} The money is back in your balance.

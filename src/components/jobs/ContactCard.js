@@ -2,6 +2,7 @@ import { ActionButton, AppText, ButtonRow, Card } from '@components/common';
 import { callRelay, messageRelay } from '@device/otherApps';
 import { useTask } from '@hooks/useTask';
 import { toastProblem } from '@utils/toasts';
+import { memoOnJob } from './memoOnJob';
 
 const ContactCard = ({ job: { contact, customerFirstName } }) => {
   const [reach] = useTask(
@@ -36,4 +37,4 @@ const ContactCard = ({ job: { contact, customerFirstName } }) => {
   );
 };
 
-export default ContactCard;
+export default memoOnJob(ContactCard, ['id', 'contact']);

@@ -4,9 +4,9 @@ import { openInMaps } from '@device/otherApps';
 import { useTask } from '@hooks/useTask';
 import { distanceText } from '@utils/jobWords';
 import { toastProblem } from '@utils/toasts';
-import DistanceFromMe from './DistanceFromMe';
+import { memoOnJob } from './memoOnJob';
 
-const PlaceCard = ({ job, status }) => {
+const PlaceCard = ({ job }) => {
   const { address, suburb, lat, lng } = job;
   const [showRoute] = useTask(
     () => openInMaps(address),
@@ -19,7 +19,7 @@ const PlaceCard = ({ job, status }) => {
         <FactRow icon="near-me">{distanceText(job.distanceKm)} from the centre of your area</FactRow>
         <PlaceMap lat={lat} lng={lng} radiusKm={1} label={`Map of the area in ${suburb}`} />
         <AppText look="detail" muted>
-          Approximate location.{status === 'requested' && ' The address appears once you accept.'}
+          Approximate location. The address is shown only for jobs that you accept.
         </AppText>
       </Card>
     );
@@ -34,9 +34,8 @@ const PlaceCard = ({ job, status }) => {
         <ActionButton kind="soft" icon="directions" label="Open in Maps" onPress={showRoute} />
       </ButtonRow>
       <PlaceMap lat={lat} lng={lng} label={`Map pin in ${suburb}`} />
-      {status === 'accepted' && <DistanceFromMe place={job} />}
     </Card>
   );
 };
 
-export default PlaceCard;
+export default memoOnJob(PlaceCard, ['id', 'address']);

@@ -3,6 +3,7 @@ import { priceLines } from '#rules/price.js';
 import { AmountRow, Card, Hairline } from '@components/common';
 import { counted } from '@utils/counted';
 import { RECURRENCE_NAMES } from '@utils/jobWords';
+import { memoOnJob } from './memoOnJob';
 
 const lineName = ({ kind, name, count }) => (kind === 'base' ? 'Base fee' : (name ?? counted(count, kind)));
 
@@ -27,4 +28,5 @@ const PriceCard = ({ job }) => {
   );
 };
 
-export default PriceCard;
+// A job's prices never change.
+export default memoOnJob(PriceCard, ['id']);

@@ -1,7 +1,6 @@
-import { ActionButton, FieldProblem } from '@components/common';
+import { SubmitButton } from '@components/common';
 import { WEEK } from '@utils/dateWords';
 
-// The day at fault may be scrolled out of sight, so the button names it.
 const summaryOf = ({ errors, values }) => {
   const faulty = values.items.find((range, index) => errors[`items.${index}`]);
   return faulty
@@ -9,11 +8,6 @@ const summaryOf = ({ errors, values }) => {
     : errors.items;
 };
 
-const SaveHours = ({ form, label }) => (
-  <>
-    <FieldProblem text={summaryOf(form)} />
-    <ActionButton label={label} busy={form.isBusy} onPress={form.submit} />
-  </>
-);
+const SaveHours = ({ form, label }) => <SubmitButton form={form} label={label} problem={summaryOf(form)} />;
 
 export default SaveHours;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { momentText } from '#rules/time.js';
@@ -74,4 +74,4 @@ const styles = StyleSheet.create({
   words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: gaps.tight },
 });
 
-export default ConnectionBanner;
+export default memo(ConnectionBanner);

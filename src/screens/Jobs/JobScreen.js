@@ -6,6 +6,7 @@ import { CardStack, ScreenFrame } from '@components/containers';
 import {
   CancellationNote,
   ContactCard,
+  DistanceFromMe,
   JobSummary,
   OutcomeCard,
   PlaceCard,
@@ -60,7 +61,7 @@ const JobScreen = ({ navigation, route }) => {
       onBack={navigation.goBack}
       footer={footer}
     >
-      <CardStack>
+      <CardStack topNews={refused.length > 0 ? 'refused' : status}>
         {status === 'expired' && (
           <Callout tone="grey" text="This request ran out, so it can no longer be accepted." />
         )}
@@ -69,7 +70,8 @@ const JobScreen = ({ navigation, route }) => {
         {job.cancelledAt && refused.length === 0 && <CancellationNote job={job} now={now} />}
         {status === 'completed' && <OutcomeCard job={job} now={now} />}
         <JobSummary job={job} status={status} now={now} />
-        <PlaceCard job={job} status={status} />
+        <PlaceCard job={job} />
+        {status === 'accepted' && <DistanceFromMe place={job} />}
         {job.address && <ContactCard job={job} />}
         <PriceCard job={job} />
       </CardStack>

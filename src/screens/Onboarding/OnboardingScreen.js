@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ActionButton, AppText } from '@components/common';
+import { ActionButton, AppText, SubmitButton } from '@components/common';
 import { Loaded } from '@components/containers';
 import { OFFER_KINDS, OfferList, ProfileFields, SignOutButton } from '@components/profile';
 import { HoursEditor, SaveHours } from '@components/schedule';
@@ -15,11 +15,7 @@ const LAST_STEP = 3;
 const ProfileStep = ({ profile, progress, onNext, frame }) => {
   const form = useProfileForm(profile, { alsoSave: progress, onSaved: onNext });
   return (
-    <StepFrame
-      {...frame}
-      title="Your profile"
-      footer={<ActionButton label="Next" busy={form.isBusy} onPress={form.submit} />}
-    >
+    <StepFrame {...frame} title="Your profile" footer={<SubmitButton form={form} label="Next" />}>
       <ProfileFields profile={profile} form={form} />
       <SignOutButton kind="plain" />
     </StepFrame>
