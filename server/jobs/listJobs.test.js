@@ -40,6 +40,35 @@ for (const status of ['accepted', 'completed']) {
   });
 }
 
+test('pages that mix statuses run in one order, from either end', async (t) => {
+  const { server, cleaner, job } = await openWithJob(t, { status: 'declined' });
+  const jobs = [job];
+  const statuses = [
+    'expired',
+    'expired',
+    'expired',
+    'requested',
+    'declined',
+    'completed',
+    'accepted',
+    'declined',
+  ];
+  for (const status of statuses) {
+    jobs.push(
+      await cleaner.addJob({ status, startAt: inHours(jobs.length), completedAt: inHours(jobs.length) }),
+    );
+  }
+  const readAll = async (query, after = '') => {
+    const { items, nextCursor } = (await cleaner.get(`/jobs?${query}&limit=2${after}`)).body;
+    return [...idsOf(items), ...(nextCursor ? await readAll(query, `&cursor=${nextCursor}`) : [])];
+  };
+  const latestFirst = (...wanted) => idsOf(jobs.filter(({ status }) => wanted.includes(status))).reverse();
+  assert.deepEqual(await readAll('status='), idsOf(jobs));
+  assert.deepEqual(await readAll('status=expired,declined'), latestFirst('expired', 'declined'));
+  await server.setClock(NINE_AM + DAY);
+  assert.deepEqual(await readAll('status=expired,declined'), latestFirst('expired', 'declined', 'requested'));
+});
+
 test('a bad status, limit or cursor gets a 400 that names it', async (t) => {
   const { cleaner } = await openWithJob(t);
   const queries = [

@@ -3,7 +3,8 @@ import { JOB_STATUSES, RECURRENCES } from '#rules/jobStates.js';
 import { errorReply, isoTime } from '../http/schemas.js';
 
 const cents = z.int();
-const optionalTime = isoTime.nullable();
+const time = isoTime.meta({ format: 'date-time' });
+const optionalTime = time.nullable();
 
 export const jobReply = z.object({
   id: z.string(),
@@ -13,7 +14,7 @@ export const jobReply = z.object({
   customerId: z.string(),
   customerFirstName: z.string(),
   contact: z.object({ phone: z.string(), code: z.string() }).optional(),
-  startAt: isoTime,
+  startAt: time,
   durationMin: z.int(),
   utcOffsetMin: z.int(),
   address: z.string().optional(),
@@ -45,8 +46,8 @@ export const jobReply = z.object({
   paymentStatus: z.enum(['authorized', 'captured', 'released', 'failed']).nullable(),
   declineReason: z.string().nullable(),
   completionNote: z.string().nullable(),
-  createdAt: isoTime,
-  expiresAt: isoTime,
+  createdAt: time,
+  expiresAt: time,
   startedAt: optionalTime,
   completedAt: optionalTime,
   cancelledAt: optionalTime,
