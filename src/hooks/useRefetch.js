@@ -1,17 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { onForeground } from '@device/foreground';
-import { useSessionStore } from '@stores/session';
+import { onReconnect } from '@stores/session';
 
 /** Calls `refetch` when the screen comes into view and, while it is in view, on foreground and reconnect. */
 export const useRefetch = (refetch) =>
   useFocusEffect(
     useCallback(() => {
       refetch();
-      const stops = [
-        onForeground(refetch),
-        useSessionStore.subscribe(({ online }, before) => online && !before.online && refetch()),
-      ];
+      const stops = [onForeground(refetch), onReconnect(refetch)];
       return () => stops.forEach((stop) => stop());
     }, [refetch]),
   );

@@ -19,12 +19,14 @@ export const useWithdrawalsStore = createPagedStore({
 export const refreshMoney = () =>
   Promise.all([useEarningsStore, useLedgerStore, useWithdrawalsStore].map((store) => store.refresh()));
 
+const ALREADY_MADE = 'Your earlier amount went through after all. Close this to see it in Withdrawals.';
+
 export const withdraw = async (amount, actionId) => {
   const sending = askServer((api) => api.earnings.withdraw(amount, actionId));
   // Even a request that got no answer may have gone through.
   await sending.catch((problem) => {
     refreshMoney();
-    throw problem;
+    throw problem.code === 'action_reused' ? new Error(ALREADY_MADE) : problem;
   });
   await refreshMoney();
 };

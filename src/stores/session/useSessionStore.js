@@ -10,3 +10,6 @@ export const useSessionStore = create(() => ({
 }));
 
 export const currentWorkday = () => useSessionStore.getState().workday;
+
+export const onReconnect = (listener) =>
+  useSessionStore.subscribe(({ online }, before) => online && !before.online && listener());
