@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync } from 'node:fs';
+import { appendFileSync, existsSync, mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect } from 'kysely';
 import { GroupCommitDriver } from './GroupCommitDriver.js';
@@ -42,10 +42,16 @@ export const peekAtSqlite = async (path, read) => {
   return read(db).finally(() => db.destroy());
 };
 
+// SQLite would let every user of the machine read it. Its log files take this file's mode.
+const createPrivateFile = (path) => {
+  mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
+  appendFileSync(path, '', { mode: 0o600 });
+};
+
 const sqliteDialect = async (path) => {
   const { default: Sqlite } = await import('better-sqlite3');
   if (existsSync(path)) await peekAtSqlite(path, refuseNewerDatabase);
-  if (path !== ':memory:') mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
+  else if (path !== ':memory:') createPrivateFile(path);
   const database = new Sqlite(path);
   database.pragma('journal_mode = WAL');
   // An acknowledged tap has left the phone's queue, so it must already be on disk here.

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
+import { copyFileSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import Sqlite from 'better-sqlite3';
@@ -61,4 +61,10 @@ test('a migration that is cut off before it is recorded leaves nothing behind', 
   const db = await openDatabase(env.DATABASE_URL);
   assert.deepEqual(await db.selectFrom('jobs').selectAll().execute(), []);
   await db.destroy();
+});
+
+test('a new SQLite database and its log can be read only by their owner', async (t) => {
+  const site = await openSite(t, 'sqlite');
+  await site.openDb();
+  for (const ending of ['', '-wal']) assert.equal(statSync(site.file + ending).mode & 0o077, 0);
 });
