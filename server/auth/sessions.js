@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { SIGN_IN } from '#rules/limits.js';
+import { compiledOnce } from '../db/compiledOnce.js';
 import { inTurn } from '../db/inTurn.js';
 import { Refusal } from '../http/Refusal.js';
 
@@ -49,13 +50,12 @@ export const closeSession = ({ db }, refreshToken) =>
     }
   });
 
+const findLiveToken = compiledOnce((db, hash, now) =>
+  db.selectFrom('accessTokens').select('cleanerId').where('hash', '=', hash).where('expiresAt', '>', now),
+);
+
 export const cleanerIdForToken = async ({ db, now }, accessToken) => {
-  const token = await db
-    .selectFrom('accessTokens')
-    .select('cleanerId')
-    .where('hash', '=', hashSecret(accessToken))
-    .where('expiresAt', '>', now())
-    .executeTakeFirst();
+  const token = await findLiveToken(db, hashSecret(accessToken), now());
   return token?.cleanerId ?? null;
 };
 

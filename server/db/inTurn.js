@@ -1,5 +1,14 @@
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import { notFound } from '../http/Refusal.js';
+import { compiledOnce } from './compiledOnce.js';
+
+const takeTurn = compiledOnce((trx, cleanerId) =>
+  trx
+    .updateTable('cleaners')
+    .set({ turns: sql`turns + 1` })
+    .where('id', '=', cleanerId)
+    .returningAll(),
+);
 
 /**
  * Runs `work(trx, cleaner)` in a transaction that has this cleaner's records to itself: updating the
@@ -8,25 +17,21 @@ import { notFound } from '../http/Refusal.js';
  */
 export const inTurn = (db, cleanerId, work) =>
   db.transaction().execute(async (trx) => {
-    const cleaner = await trx
-      .updateTable('cleaners')
-      .set({ turns: sql`turns + 1` })
-      .where('id', '=', cleanerId)
-      .returningAll()
-      .executeTakeFirst();
+    const cleaner = await takeTurn(trx, cleanerId);
     if (!cleaner) throw notFound('cleaner');
     return work(trx, cleaner);
   });
 
 /** Undoes `work` alone if it throws, leaving the rest of the transaction usable. */
 export const inSavepoint = async (trx, work) => {
-  await sql`savepoint step`.execute(trx);
+  const run = (command) => trx.executeQuery(CompiledQuery.raw(command));
+  await run('savepoint step');
   try {
     return await work();
   } catch (error) {
-    await sql`rollback to savepoint step`.execute(trx);
+    await run('rollback to savepoint step');
     throw error;
   } finally {
-    await sql`release savepoint step`.execute(trx);
+    await run('release savepoint step');
   }
 };

@@ -1,3 +1,5 @@
+import { promisify } from 'node:util';
+
 // Bulk statements differ with each count of values, so keeping them would fill memory for no gain.
 const MOST_VALUES = 40;
 const PLAN_OUTDATED = '0A000';
@@ -41,12 +43,14 @@ export const keepingSqliteStatements = (database) => {
 export const keepingPostgresStatements = (Client) => {
   const names = new Map();
   let named = 0;
+  // With pg's own promises every result stays in memory until a full collection, some 60 MB under load.
+  const send = promisify(Client.prototype.query);
   return class extends Client {
     async query(text, values = []) {
-      if (values.length === 0 || values.length > MOST_VALUES) return super.query(text, values);
+      if (values.length === 0 || values.length > MOST_VALUES) return send.call(this, text, values);
       if (!names.has(text)) names.set(text, `statement_${(named += 1)}`);
       try {
-        return await super.query({ name: names.get(text), text, values });
+        return await send.call(this, { name: names.get(text), text }, values);
       } catch (error) {
         // Another process has migrated a table. Under their old names, its statements would fail for good.
         if (error.code === PLAN_OUTDATED) names.clear();

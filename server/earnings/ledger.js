@@ -2,6 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { TZDate } from '@date-fns/tz';
 import { sql } from 'kysely';
 import { earningAvailableAt } from '#rules/jobStates.js';
+import { compiledOnce } from '../db/compiledOnce.js';
+
+const addToTotal = compiledOnce((trx, cleanerId, amount) =>
+  trx
+    .updateTable('cleaners')
+    .set({ ledgerTotal: sql`"ledgerTotal" + ${amount}` })
+    .where('id', '=', cleanerId),
+);
 
 /** The only way into the ledger. It keeps the cleaner's running total, so no balance sums the history. */
 export const postLedgerEntry = async (trx, entry) => {
@@ -9,11 +17,7 @@ export const postLedgerEntry = async (trx, entry) => {
     .insertInto('ledger')
     .values({ id: randomUUID(), ...entry })
     .execute();
-  await trx
-    .updateTable('cleaners')
-    .set({ ledgerTotal: sql`"ledgerTotal" + ${entry.amount}` })
-    .where('id', '=', entry.cleanerId)
-    .execute();
+  await addToTotal(trx, entry.cleanerId, entry.amount);
 };
 
 const earningsAvailableFrom = (db, cleanerId, from) =>

@@ -1,6 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { requestExpiresAt } from '#rules/jobStates.js';
 import { bookedMinutes, priceJob } from '#rules/price.js';
+import { compiledOnce } from '../db/compiledOnce.js';
 import { notFound, Refusal } from '../http/Refusal.js';
 import { offsetIn } from '../schedule/zones.js';
 import { presentJob } from './presentJob.js';
@@ -12,8 +13,9 @@ export const jobsWithReviews = (db) =>
     .selectAll('jobs')
     .select(['reviews.rating as reviewRating', 'reviews.text as reviewText']);
 
-export const findOwnJob = (db, cleanerId, id) =>
-  jobsWithReviews(db).where('jobs.id', '=', id).where('jobs.cleanerId', '=', cleanerId).executeTakeFirst();
+export const findOwnJob = compiledOnce((db, cleanerId, id) =>
+  jobsWithReviews(db).where('jobs.id', '=', id).where('jobs.cleanerId', '=', cleanerId),
+);
 
 export const requireOwnJob = async (db, cleanerId, id) => {
   const job = await findOwnJob(db, cleanerId, id);

@@ -12,28 +12,32 @@ const CAPTURE_WAIT = SECOND;
 const RETRY = { outcome: 'retry', ...SERVER_FAULT };
 
 // One transaction, so a backlog costs one write to disk; one savepoint an action, so a fault stays its own.
-const applyInOrder = ({ db, now, log, settings }, cleanerId, actions) =>
-  inTurn(db, cleanerId, async (trx, cleaner) => {
-    const stalledJobs = new Set();
-    const apply = async (action, position) => {
-      if (stalledJobs.has(action.jobId)) return RETRY;
-      try {
-        return await inSavepoint(trx, async () => {
-          const result = await applyAction(trx, { cleaner, position, now: now() }, action);
-          // A job that cannot be put into a reply must fail here, alone, and not take the whole reply with it.
-          if (result.job) presentJob({ now, settings }, result.job);
-          return result;
-        });
-      } catch (error) {
-        log.error({ err: error, jobId: action.jobId }, 'on-site action failed');
-        stalledJobs.add(action.jobId);
-        return RETRY;
-      }
-    };
+const applyInOrder = async ({ db, now, log, settings }, cleanerId, actions) => {
+  const stalledJobs = new Set();
+  const stall = (jobId) => (error) => {
+    log.error({ err: error, jobId }, 'on-site action failed');
+    stalledJobs.add(jobId);
+    return RETRY;
+  };
+  const apply = async (trx, cleaner, position = 0) => {
+    const result = await applyAction(trx, { cleaner, position, now: now() }, actions[position]);
+    // A job that cannot be put into a reply must fail here, alone, and not take the whole reply with it.
+    if (result.job) presentJob({ now, settings }, result.job);
+    return result;
+  };
+
+  // A lone action, the usual case, has the transaction to itself and needs no savepoint.
+  if (actions.length === 1) return [await inTurn(db, cleanerId, apply).catch(stall(actions[0].jobId))];
+
+  return inTurn(db, cleanerId, async (trx, cleaner) => {
     const results = [];
-    for (const [position, action] of actions.entries()) results.push(await apply(action, position));
+    for (const [position, { jobId }] of actions.entries()) {
+      const attempt = () => inSavepoint(trx, () => apply(trx, cleaner, position)).catch(stall(jobId));
+      results.push(stalledJobs.has(jobId) ? RETRY : await attempt());
+    }
     return results;
   });
+};
 
 /** Applies taps in order and captures what they completed. Each result holds its job as it now stands. */
 export const applyActions = async (context, cleanerId, actions) => {
