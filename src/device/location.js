@@ -1,6 +1,8 @@
 import * as Location from 'expo-location';
 
-export const mayUseLocation = async () => (await Location.getForegroundPermissionsAsync()).granted;
+/** True when `whereAmI` would ask nothing. With location switched off, Android asks to switch it on. */
+export const mayUseLocation = async () =>
+  (await Location.getForegroundPermissionsAsync()).granted && Location.hasServicesEnabledAsync();
 
 /** Where the phone is, asking permission if need be, or null if that is refused. */
 export const whereAmI = async () => {

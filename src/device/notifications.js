@@ -5,7 +5,7 @@ const CHANNEL = 'jobs';
 
 export const areNoticesDenied = async () => (await Notifications.getPermissionsAsync()).status === 'denied';
 
-/** Asks once; after a refusal only the phone's settings change the answer. */
+/** Asks for as long as the system allows: once on an iPhone, twice on Android. */
 export const askForNotices = async () => {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -22,8 +22,9 @@ export const askForNotices = async () => {
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
-  if ((await Notifications.getPermissionsAsync()).status === 'undetermined')
-    await Notifications.requestPermissionsAsync();
+  // The status is no guide: Android 13 says "denied" before it has ever asked.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
 };
 
 /** Gives false when the system will not show it. */

@@ -22,7 +22,15 @@ const BottomPanel = ({ title, isHoldingInput = false, onClose, children }) => {
 
   return (
     <Portal>
-      <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+      {/* A phone's View does not read `aria-modal`. */}
+      <View
+        role="dialog"
+        aria-modal
+        accessibilityViewIsModal
+        aria-label={title}
+        style={StyleSheet.absoluteFill}
+        onAccessibilityEscape={onClose}
+      >
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -37,6 +45,8 @@ const BottomPanel = ({ title, isHoldingInput = false, onClose, children }) => {
           backgroundComponent={PanelBackground}
           handleComponent={PanelHandle}
           topInset={insets.top + gaps.wide}
+          // Edge to edge, Android never resizes the window for the keyboard, so the sheet has to move itself.
+          android_keyboardInputMode="adjustPan"
           keyboardBlurBehavior="restore"
           enablePanDownToClose={!isHoldingInput}
           onClose={onClose}
