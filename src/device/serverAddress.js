@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { releaseAddress, tidyAddress } from './releaseAddress';
 
 // In development the server runs on the computer that serves the bundle.
 const besideBundler = () => {
@@ -6,12 +7,6 @@ const besideBundler = () => {
   return `http://${host}:${process.env.EXPO_PUBLIC_API_PORT ?? 4000}`;
 };
 
-const findAddress = () => {
-  const configured = process.env.EXPO_PUBLIC_API_URL?.trim().replace(/\/+$/, '');
-  if (__DEV__) return configured || besideBundler();
-  if (!/^https:\/\//i.test(configured))
-    throw new Error('A release build needs EXPO_PUBLIC_API_URL to use HTTPS.');
-  return configured;
-};
+const setting = process.env.EXPO_PUBLIC_API_URL;
 
-export const serverAddress = findAddress();
+export const serverAddress = __DEV__ ? tidyAddress(setting) || besideBundler() : releaseAddress(setting);
