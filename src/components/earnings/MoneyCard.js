@@ -4,7 +4,7 @@ import { Card, CardHead, FactRow } from '@components/common';
 import { nearDayText, phoneOffsetMin } from '@utils/timeWords';
 
 const STATUSES = {
-  pending: { label: 'On hold', tone: 'amber', icon: 'schedule' },
+  pending: { label: 'Pending', tone: 'amber', icon: 'schedule' },
   available: { label: 'Cleared', tone: 'green', icon: 'cleaning-services' },
   withdrawal: { label: 'Withdrawn', tone: 'grey', icon: 'account-balance' },
   adjustment: { label: 'Adjustment', tone: 'blue', icon: 'undo' },
