@@ -24,7 +24,7 @@ export const storageOver = (disk, step = async (method, key, work) => work()) =>
 
 /**
  * A phone's hardware, which outlives the app. Tests set its fields: `capacity` (characters), `clockError`,
- * `isLocked`, and `delayOf(method, key)` and `fails(method, key)` for storage.
+ * `isLocked`, `keepsFailedWrites`, and `delayOf(method, key)` and `fails(method, key)` for storage.
  */
 export const createHandset = ({ timeline, random = () => 0.5, newId = randomUUID }) => {
   const disk = new Map();
@@ -35,6 +35,7 @@ export const createHandset = ({ timeline, random = () => 0.5, newId = randomUUID
     capacity: Infinity,
     clockError: 0,
     isLocked: false,
+    keepsFailedWrites: false,
     delayOf: () => 1,
     fails: () => false,
     keysUnder: (prefix) => [...disk.keys()].filter((key) => key.startsWith(prefix)),
@@ -57,7 +58,10 @@ export const createHandset = ({ timeline, random = () => 0.5, newId = randomUUID
           if (!isAlive()) return;
           if (handset.fails(method, key)) return reject(new Error(`${method} failed`));
           if (key === 'keychain' && handset.isLocked) return reject(new Error('The keychain is locked.'));
-          if (text && overflows(key, text)) return reject(new Error('The disk is full.'));
+          if (text && overflows(key, text)) {
+            if (handset.keepsFailedWrites) work();
+            return reject(new Error('The disk is full.'));
+          }
           const result = work();
           operationsLeft -= 1;
           if (isAlive()) resolve(result);

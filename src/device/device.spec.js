@@ -99,6 +99,14 @@ test('A locked keychain signs nobody out, and is read again on foreground', asyn
   await app.see('Ready to start');
 });
 
+test('A keychain that never opens still leaves a way to sign in', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  handset.isLocked = true;
+  const app = await launchApp(await addCleaner());
+  await app.tap('Sign in again');
+  await app.see('Send code');
+});
+
 describe('notices', () => {
   test('A refusal shows the banner, until notifications are turned on in Settings', async () => {
     handset.allowsNotices = false;

@@ -115,6 +115,8 @@ export const createPhone = ({ device, connect, onChange }) => {
     requestCode: api.requestCode,
     signIn,
     signOut,
+    /** The way out when the keychain never opens. The queue waits for its owner, as after any sign-out. */
+    abandonLockedSession: () => lane(() => state.phase === 'locked' && become({ phase: 'signedOut' })),
     /** For a launch, a return to the foreground or the background task. Resolves when the attempt is over. */
     resume: () => open().then(catchUp),
     /** For any word from the system about the network. It is only a hint, so the server is asked. */

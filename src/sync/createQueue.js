@@ -62,14 +62,23 @@ export const createQueue = ({ storage, report }, cleanerId) => {
 
   const all = () => [...entries.values()].sort(tapOrder);
 
+  const add = async (action, about) => {
+    try {
+      await write({ format: FORMAT, seq: (all().at(-1)?.seq ?? 0) + 1, action, about });
+    } catch (error) {
+      // An iPhone keeps a value that it failed to write in memory, and a scan would send this "not saved" tap.
+      await storage.removeItem(keyOf(action.actionId)).catch(report);
+      throw error;
+    }
+  };
+
   return {
     scan,
     all,
     waiting: () => all().filter(({ refusal }) => !refusal),
     hasJob: (jobId) => entries.size > 0 && [...entries.values()].some(({ action }) => action.jobId === jobId),
     damagedIds: () => [...damaged],
-    add: (action, about) =>
-      lane(() => write({ format: FORMAT, seq: (all().at(-1)?.seq ?? 0) + 1, action, about })),
+    add: (action, about) => lane(() => add(action, about)),
     markRefused: (actionId, refusal) => lane(() => write({ ...entries.get(actionId), refusal })),
     remove: (actionIds) =>
       lane(async () => {

@@ -139,6 +139,15 @@ test('fault 14: with nothing left to give way, the tap fails, the note is kept a
   await assertSyncedAndPaidOnce(job);
 });
 
+test('fault 14: a tap that said "not saved" is never sent, though an iPhone keeps a failed write in memory', async (t) => {
+  const { phone, job, timeline } = await openScene(t);
+  phone.handset.keepsFailedWrites = true;
+  phone.handset.capacity = 0;
+  await assert.rejects(phone.start(job), /Not saved/);
+  await timeline.finish(phone.workday().sendNow());
+  assert.deepEqual([phone.changes(), phone.link.tapRequests()], [[], []]);
+});
+
 test('fault 15: network events while storage is still loading leave the queue intact', async (t) => {
   const { phone, job, timeline, workOffline, assertSyncedAndPaidOnce } = await openScene(t);
   await workOffline();

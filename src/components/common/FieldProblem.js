@@ -9,7 +9,7 @@ const FieldProblem = ({ text, ...rest }) => {
   }, [text]);
   if (!text) return null;
   return (
-    <AppText role="alert" aria-live="polite" look="label" color={palette.danger} {...rest}>
+    <AppText role="alert" accessibilityLiveRegion="polite" look="label" color={palette.danger} {...rest}>
       {text}
     </AppText>
   );

@@ -9,7 +9,12 @@ const NotLoaded = ({ problem, onRetry }) => {
   const [retry, isBusy] = useTask(onRetry);
   if (!problem)
     return (
-      <ActivityIndicator aria-label="Loading" size="large" color={palette.frame} style={styles.spinner} />
+      <ActivityIndicator
+        accessibilityLabel="Loading"
+        size="large"
+        color={palette.frame}
+        style={styles.spinner}
+      />
     );
   return (
     <BlankSlate icon="cloud-off" title="Not on this phone yet" hint={problem.message}>

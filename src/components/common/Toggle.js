@@ -23,7 +23,12 @@ const Toggle = ({ label, detail, icon, tone, value, onChange }) => (
         )}
       </View>
     </Pressable>
-    <Switch aria-label={label} color={palette.frame} value={value} onValueChange={(next) => onChange(next)} />
+    <Switch
+      accessibilityLabel={label}
+      color={palette.frame}
+      value={value}
+      onValueChange={(next) => onChange(next)}
+    />
   </View>
 );
 

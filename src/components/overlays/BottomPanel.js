@@ -41,6 +41,7 @@ const BottomPanel = ({ title, isHoldingInput = false, onClose, children }) => {
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
+          overDragResistanceFactor={0}
           animationConfigs={SLIDE}
           backgroundComponent={PanelBackground}
           handleComponent={PanelHandle}

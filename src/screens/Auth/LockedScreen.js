@@ -11,6 +11,7 @@ const LockedScreen = () => (
         hint="Unlock the phone and try again. Your saved work is untouched."
       >
         <ActionButton label="Try again" onPress={phone.resume} />
+        <ActionButton kind="plain" label="Sign in again" onPress={phone.abandonLockedSession} />
       </BlankSlate>
     </CardStack>
   </ScreenFrame>
