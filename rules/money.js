@@ -11,6 +11,8 @@ export const moneyText = (cents, currency) => {
   return `${cents < 0 ? '−' : ''}${SYMBOLS[currency] ?? `${currency} `}${digits}`;
 };
 
+const CURRENCY_MARK = /^([A-Z]{0,3} ?[$€£]|[A-Z]{3})|([$€£]|[A-Z]{3})$/g;
+
 // Each captures the whole part and then the decimals.
 const READABLE_AMOUNTS = [
   /^(\d+)[.,]?$/,
@@ -22,7 +24,7 @@ const READABLE_AMOUNTS = [
 
 /** Reads an amount as people type it, giving `{ cents }` or `{ problem }`. */
 export const readAmount = (typed) => {
-  const text = typed.replace(/^\s*([A-Z]{3}|[A-Z]{0,2}[$€£])|[$€£]\s*$/g, '').trim();
+  const text = typed.trim().replace(CURRENCY_MARK, '').trim();
   const match = READABLE_AMOUNTS.map((pattern) => pattern.exec(text)).find(Boolean);
   if (match) {
     const [, whole, part = ''] = match;

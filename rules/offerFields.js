@@ -8,7 +8,7 @@ export const FREQUENCIES = RECURRENCES.filter((recurrence) => recurrence !== 'no
 export const PACKAGE_PRICES = ['baseFee', 'perBedroom', 'perBathroom', 'perKitchen'];
 export const RADIUS_KM = { min: 1, max: 50 };
 
-const wholeNumber = (min, max, message) => z.int(message).min(min, message).max(max, message);
+export const wholeNumber = (min, max, message) => z.int(message).min(min, message).max(max, message);
 
 const price = wholeNumber(0, LIMITS.price, `A price runs from 0 to ${amountText(LIMITS.price)}.`);
 const name = textField(LIMITS.nameLength, 'Enter a name.');

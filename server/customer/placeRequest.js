@@ -2,14 +2,14 @@ import { kmBetween, roughPoint } from '#rules/distance.js';
 import { requestExpiresAt } from '#rules/jobStates.js';
 import { LIMITS } from '#rules/limits.js';
 import { bookedMinutes } from '#rules/price.js';
-import { calendarDate, DAY, MINUTE } from '#rules/time.js';
 import { inTurn } from '../db/inTurn.js';
 import { Refusal } from '../http/Refusal.js';
 import { newJobRow, requireOwnJob } from '../jobs/jobRows.js';
 import { jobsInStatus } from '../jobs/listJobs.js';
 import { addNotice } from '../notices/notices.js';
 import { clashes } from '../requests/clash.js';
-import { wallTimeIn } from '../schedule/zones.js';
+import { fitsHours } from '../schedule/fitsHours.js';
+import { dateIn } from '../schedule/zones.js';
 import { covers, readOffers } from './offers.js';
 
 const broken = (code, message) => new Refusal(422, code, message);
@@ -30,22 +30,14 @@ const chooseFrom = (offer, { packageId, extraIds }) => {
 };
 
 const checkSlot = async (trx, cleaner, offer, slot) => {
-  const [start, end] = [slot.startAt, slot.startAt + slot.durationMin * MINUTE].map((ms) =>
-    wallTimeIn(cleaner.timeZone, ms),
-  );
-  const midnight = Math.floor(start / DAY) * DAY;
-  const fits = ({ weekday, startMin, endMin }) =>
-    weekday === new Date(start).getUTCDay() &&
-    start >= midnight + startMin * MINUTE &&
-    end <= midnight + endMin * MINUTE;
-  if (!offer.availability.some(fits))
+  if (!fitsHours(cleaner.timeZone, offer.availability, slot))
     throw broken('outside_hours', 'That slot is outside this cleaner’s hours.');
 
   const blocked = await trx
     .selectFrom('blockedDates')
     .select('id')
     .where('cleanerId', '=', cleaner.id)
-    .where('date', '=', calendarDate(start, 0))
+    .where('date', '=', dateIn(cleaner.timeZone, slot.startAt))
     .executeTakeFirst();
   if (blocked) throw broken('date_blocked', 'This cleaner is not working on that date.');
   if (await clashes(trx, slot))

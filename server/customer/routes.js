@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { textField } from '#rules/fields.js';
 import { RECURRENCES } from '#rules/jobStates.js';
 import { LIMITS } from '#rules/limits.js';
-import { latitude, longitude } from '#rules/offerFields.js';
+import { latitude, longitude, wholeNumber } from '#rules/offerFields.js';
 import { CUSTOMER_PRODUCT } from '../http/guardRoutes.js';
 import { idParams, instant, pageOf, pageQuery, recordId } from '../http/schemas.js';
 import { cancelJob } from '../jobs/cancellation.js';
@@ -14,7 +14,7 @@ import { placeRequest } from './placeRequest.js';
 const typedNumber = (field) => z.string().trim().min(1, 'Give a number.').transform(Number).pipe(field);
 const findQuery = pageQuery.extend({ lat: typedNumber(latitude), lng: typedNumber(longitude) });
 
-const rooms = z.int().min(0).max(LIMITS.rooms);
+const rooms = wholeNumber(0, LIMITS.rooms, `Give a whole number of rooms, from 0 to ${LIMITS.rooms}.`);
 
 const requestBody = z
   .object({
@@ -40,7 +40,7 @@ const requestBody = z
   });
 
 const reviewBody = z.object({
-  rating: z.int().min(1).max(5),
+  rating: wholeNumber(1, 5, 'Give a whole rating, from 1 to 5.'),
   text: textField(LIMITS.reviewLength).default(''),
 });
 

@@ -71,6 +71,8 @@ const assertStocked = async ({ ask, jobs, now }) => {
       [request],
     );
   }
+  const { ratingAvg, ratingCount } = await ask('/profile');
+  assert.deepEqual([ratingAvg, ratingCount], [4.5, 2]);
   const { available, pending } = await ask('/earnings');
   assert.ok(available > 0 && pending > 0, 'some money is available and some pending');
 };

@@ -10,6 +10,9 @@ import { idParams, okReply, pagedRoute } from './schemas.js';
 const asRow = (fields) => ('active' in fields ? { ...fields, active: Number(fields.active) } : fields);
 const asRecord = (row) => ('active' in row ? { ...row, active: Boolean(row.active) } : row);
 
+// PostgreSQL fails a query that compares `sortOrder` with a number too large for the column.
+const withinColumn = ({ place, id }) => ({ place: Math.max(-1, Math.min(place, 2 ** 31 - 1)), id });
+
 /**
  * GET, POST, PATCH and DELETE for a short list that a cleaner owns. Each hook runs in the cleaner's turn:
  * `findTwin(trx, record)` gives a record that makes a new one needless, `beforeDelete(trx, row)` and
@@ -84,12 +87,13 @@ export const ownedListRoutes = (
   const newBody = fields.partial(Object.fromEntries(Object.keys(defaults).map((name) => [name, true])));
   const changeBody = fields.extend({ sortOrder: z.int().min(0).max(1_000_000) }).partial();
 
-  app.get(path, pagedRoute(reply), (request) =>
-    readPage(ownedBy(db, request.cleanerId).selectAll(), {
+  app.get(path, pagedRoute(reply), ({ cleanerId, query }) =>
+    readPage(ownedBy(db, cleanerId).selectAll(), {
       table,
       by: 'sortOrder',
       newestFirst: false,
-      ...request.query,
+      limit: query.limit,
+      cursor: query.cursor && withinColumn(query.cursor),
       present: asRecord,
     }),
   );

@@ -1,5 +1,4 @@
-import { readFileSync } from 'node:fs';
-import { parse } from 'csv-parse/sync';
+import { readPlaceList } from './readPlaceList.js';
 
 const LOCAL_LIST = new URL('places.csv', import.meta.url);
 const MOST_RESULTS = 10;
@@ -13,9 +12,13 @@ const wordsOf = (text) =>
 
 /** Search over a CSV list of suburbs. Each word typed must begin a word of the place's label. */
 export const loadPlaces = (file = LOCAL_LIST) => {
-  const places = parse(readFileSync(file), { columns: true }).map(({ suburb, state, postcode, lat, lng }) => {
+  const rows = readPlaceList(file);
+  const postcodeLength = rows.reduce((most, { postcode }) => Math.max(most, postcode.length), 0);
+  const places = rows.map(({ suburb, state, postcode, lat, lng }) => {
     const label = [suburb, state, postcode].filter(Boolean).join(' ');
-    return { label, lat: Number(lat), lng: Number(lng), searchText: ` ${wordsOf(label).join(' ')}` };
+    // A spreadsheet saves 0800 as 800, and people still type the zero.
+    const fullPostcode = postcode && postcode.padStart(postcodeLength, '0');
+    return { label, lat, lng, searchText: ` ${wordsOf(`${label} ${fullPostcode}`).join(' ')}` };
   });
 
   const search = (typed) => {

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { BOOKED_STATUSES } from '#rules/jobStates.js';
 import { blockedDateSchema, hoursSchema } from '#rules/scheduleFields.js';
-import { calendarDate, DAY } from '#rules/time.js';
+import { DAY } from '#rules/time.js';
 import { ownedListRoutes } from '../http/ownedListRoutes.js';
 import { replacedListRoutes } from '../http/replacedListRoutes.js';
 import { jobsInStatus } from '../jobs/listJobs.js';
 import { keepEssentials } from '../profile/essentials.js';
-import { offsetIn } from './zones.js';
+import { dateIn } from './zones.js';
 
 const findSameDate = (trx, { cleanerId, date }) =>
   trx
@@ -23,9 +23,7 @@ const countJobsOn = async (trx, cleaner, { date }) => {
     .where('listedAt', '<', Date.parse(date) + 2 * DAY)
     .execute();
   return {
-    jobCount: near.filter(
-      ({ startAt }) => calendarDate(startAt, offsetIn(cleaner.timeZone, startAt)) === date,
-    ).length,
+    jobCount: near.filter(({ startAt }) => dateIn(cleaner.timeZone, startAt) === date).length,
   };
 };
 

@@ -5,7 +5,7 @@ import { actionId, isoTime, pagedRoute } from '../http/schemas.js';
 import { requestWithdrawal } from './requestWithdrawal.js';
 
 const withdrawalBody = z.object({
-  amount: z.int32('Give the amount in whole cents.'),
+  amount: z.int('Give the amount in whole cents.'),
   actionId: actionId.optional(),
 });
 
