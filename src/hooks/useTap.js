@@ -1,15 +1,14 @@
 import { useState } from 'react';
-import { useTask } from './useTask';
 
-/** Start or Complete. A failure to save stays on screen, since a toast is easily missed mid-job. */
+/**
+ * Start or Complete. There is no busy state to draw: saving takes a moment, and the queue ignores a repeat.
+ * A failure stays on screen, since a toast is easily missed mid-job.
+ */
 export const useTap = (save) => {
   const [problem, setProblem] = useState(null);
-  const [tap, isSaving] = useTask(
-    () => {
-      setProblem(null);
-      return save();
-    },
-    ({ message }) => setProblem(message),
-  );
-  return { tap, isSaving, problem };
+  const tap = () => {
+    if (problem) setProblem(null);
+    save().catch(({ message }) => setProblem(message));
+  };
+  return { tap, problem };
 };

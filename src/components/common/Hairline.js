@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '@constants/theme';
 
@@ -7,4 +8,4 @@ const styles = StyleSheet.create({
   line: { height: 1, backgroundColor: palette.hairline },
 });
 
-export default Hairline;
+export default memo(Hairline);

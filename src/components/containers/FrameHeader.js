@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, GlyphButton, Touch } from '@components/common';
 import { corners, gaps, palette, targets } from '@constants/theme';
@@ -36,4 +37,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default FrameHeader;
+export default memo(FrameHeader);

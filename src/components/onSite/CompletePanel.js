@@ -10,7 +10,7 @@ import { completeJob, keepNoteDraft } from '@stores/jobs';
 /** The second tap, which guards against charging a customer by accident. */
 const CompletePanel = ({ job, draft, onClose }) => {
   const [note, setNote] = useState(draft);
-  const { tap, isSaving, problem } = useTap(() => completeJob(job.id, note));
+  const { tap, problem } = useTap(() => completeJob(job.id, note));
   // Mark complete slides in under the thumb that just tapped Complete job.
   const isSettled = useSettled();
   const noteError = noteProblem(note);
@@ -40,7 +40,7 @@ const CompletePanel = ({ job, draft, onClose }) => {
         icon="check"
         label="Mark complete"
         disabled={Boolean(noteError)}
-        held={!isSettled || isSaving}
+        held={!isSettled}
         onPress={tap}
       />
       <ActionButton tall kind="plain" label="Not yet" held={!isSettled} onPress={onClose} />

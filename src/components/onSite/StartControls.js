@@ -12,7 +12,7 @@ const StartControls = ({ job }) => {
   const opensAt = startOpensAt(toMs(job.startAt));
   const now = useNow(SECOND, opensAt);
   const online = useSessionStore((state) => state.online);
-  const { tap, isSaving, problem } = useTap(() => startJob(job.id));
+  const { tap, problem } = useTap(() => startJob(job.id));
   const isOpen = now >= opensAt;
   // The phone may have put its own clock right since the server last corrected it.
   const isShutByCorrection = !isOpen && !online && phone.clock.deviceNow() >= opensAt + SECOND;
@@ -28,14 +28,7 @@ const StartControls = ({ job }) => {
         <ActionButton kind="outline" label="Use this phone's time" onPress={phone.trustPhoneClock} />
       )}
       <FieldProblem text={problem} />
-      <ActionButton
-        tall
-        icon="play-arrow"
-        label="Start job"
-        disabled={!isOpen}
-        held={isSaving}
-        onPress={tap}
-      />
+      <ActionButton tall icon="play-arrow" label="Start job" disabled={!isOpen} onPress={tap} />
     </>
   );
 };
