@@ -1,6 +1,6 @@
 import { DAY, HOUR, toIso } from '#rules/time.js';
 import { expect, NINE_AM, test } from './support/fixtures.js';
-import { ADDRESS, sendRequest } from './support/steps.js';
+import { ADDRESS, onServer, sendRequest } from './support/steps.js';
 
 const openRequest = async (app, server, cleaner, fields) => {
   const { body: job } = await sendRequest(server, cleaner, fields);
@@ -8,8 +8,6 @@ const openRequest = async (app, server, cleaner, fields) => {
   await app.card(job).click();
   return job;
 };
-
-const statusOf = async (cleaner, job) => (await cleaner.get(`/jobs/${job.id}`)).body.status;
 
 test('check 2: the price breakdown', async ({ app, server, cleaner }) => {
   await openRequest(app, server, cleaner);
@@ -63,7 +61,7 @@ test('check 4: the second of two overlapping requests fails with the clash messa
   await app.card(second).click();
   await app.tap('Accept');
   await expect(app.text('This slot now clashes with another job')).toBeVisible();
-  expect(await statusOf(cleaner, second)).toBe('requested');
+  expect((await onServer(cleaner, second)).status).toBe('requested');
 });
 
 test('check 5: a request past its expiry shows as expired and cannot be accepted', async ({
@@ -102,7 +100,7 @@ test('one tap declines, and the reason can follow', async ({ app, server, cleane
   const job = await openRequest(app, server, cleaner);
   await app.tap('Decline');
   await app.field('Reason (optional)').fill('Away that week');
-  expect(await statusOf(cleaner, job)).toBe('declined');
+  expect((await onServer(cleaner, job)).status).toBe('declined');
   await app.inspect('decline-reason');
   await app.tap('Done');
   await expect(app.card(job)).toContainText('Declined');
@@ -122,7 +120,7 @@ test('offline, Accept and Decline fail at once and are not sent later', async ({
   await expect(app.text('You are offline. This needs a connection.')).toBeVisible();
   await context.setOffline(false);
   await expect(app.text('Offline')).toBeHidden();
-  expect(await statusOf(cleaner, job)).toBe('requested');
+  expect((await onServer(cleaner, job)).status).toBe('requested');
 });
 
 test('an Accept whose reply is lost is refetched, not reported as failed', async ({

@@ -1,4 +1,4 @@
-import { DAY, toIso } from '#rules/time.js';
+import { DAY, HOUR, toIso } from '#rules/time.js';
 import { expect, NINE_AM } from './fixtures.js';
 
 export const ADDRESS = '3 Sample Parade, Surry Hills NSW 2010';
@@ -77,3 +77,14 @@ export const signInByApi = async (server, email) => {
   const { body } = await server.stranger.post('/auth/verify', { email, code: await server.lastCode(email) });
   return server.signedIn(body);
 };
+
+export const IN_PROGRESS = { status: 'in_progress', startAt: toIso(NINE_AM - HOUR) };
+
+export const openJob = async (app, cleaner, fields) => {
+  const job = await cleaner.addJob(fields);
+  await app.signIn(cleaner.email);
+  await app.card(job).click();
+  return job;
+};
+
+export const onServer = async (cleaner, job) => (await cleaner.get(`/jobs/${job.id}`)).body;

@@ -5,7 +5,6 @@ export const palette = {
   ink: '#1A1A2E',
   muted: '#666666',
   onFrame: '#FFFFFF',
-  onFrameSoft: '#D5D2E8',
   framePill: '#4A4470',
   action: '#F37021',
   actionPale: '#FAC7A8',
@@ -29,7 +28,7 @@ export const tones = {
   indigo: { ink: '#2E294E', tint: '#ECEAF6' },
 };
 
-export const typefaces = {
+const typefaces = {
   medium: 'Urbanist_500Medium',
   semibold: 'Urbanist_600SemiBold',
   bold: 'Urbanist_700Bold',

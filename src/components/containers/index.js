@@ -1,7 +1,6 @@
 export { default as CardList } from './CardList';
 export { default as CardStack } from './CardStack';
 export { default as EditorFrame } from './EditorFrame';
-export { default as FrameHeader } from './FrameHeader';
 export { default as Loaded } from './Loaded';
 export { default as PagedList } from './PagedList';
 export { default as ScreenFrame } from './ScreenFrame';

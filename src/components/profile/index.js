@@ -1,4 +1,3 @@
-export { default as Avatar } from './Avatar';
 export { default as OfferList } from './OfferList';
 export { default as PlaceSearch } from './PlaceSearch';
 export { default as ProfileFields } from './ProfileFields';

@@ -1,2 +1,1 @@
-export { default as ReasonPanel } from './ReasonPanel';
 export { default as RequestControls } from './RequestControls';

@@ -1,5 +1,4 @@
 export { default as BlockedDates } from './BlockedDates';
 export { default as HoursEditor } from './HoursEditor';
 export { default as JobCalendar } from './JobCalendar';
-export { default as MonthGrid } from './MonthGrid';
 export { default as SaveHours } from './SaveHours';

@@ -1,4 +1,3 @@
-export { default as ChangesPanel } from './ChangesPanel';
 export { default as ConnectionBanner } from './ConnectionBanner';
 export { default as RefusalNote } from './RefusalNote';
 export { default as SyncLabel, hasSyncLabel } from './SyncLabel';
