@@ -1,11 +1,11 @@
 import { roughPoint } from '#rules/distance.js';
-import { statusAt } from '#rules/jobStates.js';
+import { statusAt, TAKEN_STATUSES } from '#rules/jobStates.js';
 
 // The reply's serializer writes a Date as ISO 8601 in half the time that toISOString takes.
 const timeOf = (ms) => (ms === null ? null : new Date(ms));
 
 const revealsHome = ({ status, dismissedAt }) =>
-  status === 'cancelled' ? dismissedAt === null : ['accepted', 'in_progress', 'completed'].includes(status);
+  status === 'cancelled' ? dismissedAt === null : TAKEN_STATUSES.includes(status);
 
 /**
  * A job's row as its cleaner may see it. Every reply that holds a job goes through here.

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { OPEN_STATUSES } from '#rules/jobStates.js';
 import {
   areaSchema,
   discountsSchema,
@@ -21,12 +22,7 @@ const searchSchema = {
 /** What a cleaner offers: packages, extras, discounts and areas. */
 export const offerRoutes = (app, context) => {
   const refuseIfBooked = async (trx, { id, cleanerId }) => {
-    const open = await jobsInStatus(
-      trx.selectFrom('jobs'),
-      cleanerId,
-      ['requested', 'accepted', 'in_progress'],
-      context.now(),
-    )
+    const open = await jobsInStatus(trx.selectFrom('jobs'), cleanerId, OPEN_STATUSES, context.now())
       .select('id')
       .where('packageId', '=', id)
       .limit(1)

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { statusAt } from '#rules/jobStates.js';
+import { statusAt, TAKEN_STATUSES } from '#rules/jobStates.js';
 import { MINUTE } from '#rules/time.js';
 import { inTurn } from '../db/inTurn.js';
 import { Refusal } from '../http/Refusal.js';
@@ -7,7 +7,6 @@ import { changeJob, jobConflict, requireOwnJob } from '../jobs/jobRows.js';
 import { authorizeHold, loosenHold, releaseHold } from '../payments/holds.js';
 import { clashes } from './clash.js';
 
-const ALREADY_ACCEPTED = ['accepted', 'in_progress', 'completed'];
 // Far longer than an Accept can take, so the sweep releases only the holds of those that died.
 const UNCLAIMED_HOLD_LIFE = 5 * MINUTE;
 
@@ -22,7 +21,7 @@ const requirePending = (context, job) => {
 const ifAcceptable = (context, cleanerId, id, work) =>
   inTurn(context.db, cleanerId, async (trx) => {
     const job = await requireOwnJob(trx, cleanerId, id);
-    if (ALREADY_ACCEPTED.includes(job.status)) return job;
+    if (TAKEN_STATUSES.includes(job.status)) return job;
     requirePending(context, job);
     if (await clashes(trx, job))
       throw jobConflict(context, job, 'slot_clash', 'This slot now clashes with another job');

@@ -1,8 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { gaps, palette, targets } from '@constants/theme';
-import AppText from './AppText';
-import TintedGlyph from './TintedGlyph';
+import RowWords from './RowWords';
 
 /** The whole row works the switch, which alone is small for a wet thumb. Screen readers get just the switch. */
 const Toggle = ({ label, detail, icon, tone, value, onChange }) => (
@@ -13,15 +12,7 @@ const Toggle = ({ label, detail, icon, tone, value, onChange }) => (
       style={[styles.row, styles.words]}
       onPress={() => onChange(!value)}
     >
-      {icon && <TintedGlyph icon={icon} tone={tone} size={40} />}
-      <View style={styles.words}>
-        <AppText look="strong">{label}</AppText>
-        {detail && (
-          <AppText look="detail" muted>
-            {detail}
-          </AppText>
-        )}
-      </View>
+      <RowWords icon={icon} tone={tone} title={label} detail={detail} />
     </Pressable>
     <Switch
       accessibilityLabel={label}
